@@ -1,0 +1,31 @@
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'nativewind',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  testEnvironmentOptions: { globalsCleanup: 'off' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/plugin/',
+    '/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

@@ -1,0 +1,5 @@
+export * from './BackHeader';
+export * from './ListScreen';
+export * from './Page';
+export * from './Screen';
+export * from './WorkspaceHeader';

@@ -1,0 +1,3 @@
+export function RecorderHost() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type CaptureRoutes = Record<never, never>;
+
+export const captureScreens: ScreenTable<CaptureRoutes> = {};

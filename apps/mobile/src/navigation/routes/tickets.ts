@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type TicketRoutes = Record<never, never>;
+
+export const ticketScreens: ScreenTable<TicketRoutes> = {};

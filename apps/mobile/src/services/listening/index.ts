@@ -1,0 +1,3 @@
+import type { AccountService } from '../account/accountService';
+
+export const listeningServices: AccountService[] = [];

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Whether the last call reached the server. */
+export const useConnectionStore = create(() => ({ reachable: true }));
