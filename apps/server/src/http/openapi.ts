@@ -10,7 +10,7 @@ export function Returns(schema: z.ZodType, status = 200) {
   return applyDecorators(
     HttpCode(status),
     // Nest serializes a list item by item.
-    SerializeOptions({ schema: schema instanceof z.ZodArray ? (schema.element as z.ZodType) : schema }),
+    SerializeOptions({ schema: schema instanceof z.ZodArray ? schema.element : schema }),
     ApiResponse({ status, standardSchema: schema }),
     Refuses,
   );
