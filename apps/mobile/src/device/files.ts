@@ -6,8 +6,12 @@ export interface Outgoing {
 
 /** Lasting storage. A `name` is a path inside it, since the storage's own address changes with updates. */
 export interface Files {
-  /** Copies a picked file into storage. */
+  /** Takes a picked file into storage. Its `uri` may stop working. */
   keep(uri: string, name: string): Promise<void>;
+  /** The name of the file that a recorder, just prepared and at this `uri`, is about to write. */
+  nameOfRecording(uri: string | null): string;
+  /** The names of the files in a folder. */
+  list(folder: string): Promise<string[]>;
   /** An address for playing or sending a stored file; good until the app closes. */
   uriOf(name: string): Promise<string>;
   /** Undefined if there is no such file. */
@@ -17,9 +21,16 @@ export interface Files {
   /** Replaces the text whole or not at all. */
   writeText(name: string, text: string): Promise<void>;
   readPickedText(uri: string): Promise<string>;
+  /** A picked file's first bytes. */
+  readPickedHead(uri: string, length: number): Promise<Uint8Array>;
   freeBytes(): Promise<number>;
   /** Offers a stored file to other apps. It also resolves when the person cancels. */
   share(name: string, outgoing: Outgoing): Promise<void>;
+  /**
+   * Copies a stored file into a folder that the person picks, and resolves with false if they cancel.
+   * Only Android has it: its share sheet may offer no way to save.
+   */
+  saveToFolder?: (name: string, outgoing: Outgoing) => Promise<boolean>;
 }
 
 interface Transfer {
