@@ -1,0 +1,22 @@
+import { Injectable } from '@nestjs/common';
+import type { Workspace } from '@roomtone/core';
+import type { Resource } from '../access/resources';
+import { Database, raw, sql } from '../database/database';
+
+export const PICTURE: Resource = {
+  name: 'picture',
+  holders: (id) => sql`SELECT coalesce(band_id, venue_id) FROM media WHERE id = ${id}`,
+};
+
+@Injectable()
+export class MediaRepository {
+  constructor(private readonly db: Database) {}
+
+  add(id: string, owner: Workspace) {
+    return this.db.run(sql`INSERT INTO media (id, ${raw(`${owner.kind}_id`)}) VALUES (${id}, ${owner.id})`);
+  }
+
+  require(id: string) {
+    return this.db.one(sql`SELECT id FROM media WHERE id = ${id}`);
+  }
+}
