@@ -1,1 +1,7 @@
-export {};
+export * from './chart';
+export * from './chords';
+export * from './key-detection';
+export * from './keys';
+export * from './search';
+export * from './song';
+export * from './transpose';
