@@ -27,8 +27,8 @@ export const browserFiles: Files = {
   readText: async (name) => (await get<Blob>(name))?.text(),
   writeText: (name, text) => set(name, new Blob([text])),
   readPickedText: async (uri) => (await blobAt(uri)).text(),
-  readPickedHead: async (uri, length) =>
-    new Uint8Array(await (await blobAt(uri)).slice(0, length).arrayBuffer()),
+  readPickedBytes: async (uri, offset, length) =>
+    new Uint8Array(await (await blobAt(uri)).slice(offset, offset + length).arrayBuffer()),
   async freeBytes() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

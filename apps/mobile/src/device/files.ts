@@ -21,8 +21,8 @@ export interface Files {
   /** Replaces the text whole or not at all. */
   writeText(name: string, text: string): Promise<void>;
   readPickedText(uri: string): Promise<string>;
-  /** A picked file's first bytes. */
-  readPickedHead(uri: string, length: number): Promise<Uint8Array>;
+  /** Gives fewer bytes at the file's end, and none from a cloud drive that can only hand over the whole. */
+  readPickedBytes(uri: string, offset: number, length: number): Promise<Uint8Array>;
   freeBytes(): Promise<number>;
   /** Offers a stored file to other apps. It also resolves when the person cancels. */
   share(name: string, outgoing: Outgoing): Promise<void>;

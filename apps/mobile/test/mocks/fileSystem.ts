@@ -62,7 +62,13 @@ export class File {
     return this.bytesSync().toString();
   }
   open() {
-    return { readBytes: async (length) => this.bytesSync().subarray(0, length), close() {} };
+    const handle = {
+      offset: 0,
+      readBytes: async (length) =>
+        new Uint8Array(this.bytesSync().subarray(handle.offset, handle.offset + length)),
+      close() {},
+    };
+    return handle;
   }
   async write(content) {
     if (!this.parentDirectory.exists) throw new Error('No such directory');

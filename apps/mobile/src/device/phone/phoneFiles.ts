@@ -85,9 +85,10 @@ export const phoneFiles: Files = {
     await storedFile(name + NEXT).move(storedFile(name), { overwrite: true });
   },
   readPickedText: (uri) => new File(uri).text(),
-  async readPickedHead(uri, length) {
+  async readPickedBytes(uri, offset, length) {
     const handle = new File(uri).open(FileMode.ReadOnly);
     try {
+      handle.offset = offset;
       return await handle.readBytes(length);
     } finally {
       handle.close();

@@ -4,8 +4,13 @@ import { storeWhole } from './phoneFiles';
 
 const fraction = (done: number, total: number) => (total > 0 ? done / total : 0);
 
+const whenCancelled = (signal?: AbortSignal) =>
+  new Promise<never>((_resolve, reject) =>
+    signal?.addEventListener('abort', () => reject(new Error('The download was cancelled'))),
+  );
+
 export const phoneTransfers: Transfers = {
-  upload: ({ url, uri, mimeType, fields, headers, onProgress, signal }) =>
+  upload: async ({ url, uri, mimeType, fields, headers, onProgress, signal }) =>
     new File(uri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
@@ -17,11 +22,13 @@ export const phoneTransfers: Transfers = {
     }),
 
   download: ({ url, name, headers, onProgress, signal }) =>
-    storeWhole(name, (draft) =>
-      File.createDownloadTask(url, draft, {
+    storeWhole(name, (draft) => {
+      const task = File.createDownloadTask(url, draft, {
         headers,
         signal,
         onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(fraction(bytesWritten, totalBytes)),
-      }).downloadAsync(),
-    ),
+      });
+      // On Android a task that is cancelled midway never settles.
+      return Promise.race([task.downloadAsync(), whenCancelled(signal)]);
+    }),
 };
