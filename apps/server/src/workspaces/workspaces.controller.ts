@@ -1,12 +1,28 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
-import { newBandSchema, newVenueSchema, workspaceSchema, type NewBand, type NewVenue } from '@roomtone/core';
-import { Me, SignedIn, type Caller } from '../access/rules';
-import { Returns } from '../http/openapi';
+import { Body, Controller, Delete, Get, Patch, Post } from '@nestjs/common';
+import {
+  bandChangesSchema,
+  bandDeletionSchema,
+  newBandSchema,
+  newVenueSchema,
+  workspaceSchema,
+  type BandChanges,
+  type BandDeletion,
+  type NewBand,
+  type NewVenue,
+  type Workspace,
+} from '@roomtone/core';
+import { BAND } from '../access/resources';
+import { Me, Member, MyWorkspace, SignedIn, type Caller } from '../access/rules';
+import { Returns, ReturnsNothing } from '../http/openapi';
+import { BandsService } from './bands.service';
 import { WorkspacesRepository } from './workspaces.repository';
 
 @Controller()
 export class WorkspacesController {
-  constructor(private readonly workspaces: WorkspacesRepository) {}
+  constructor(
+    private readonly workspaces: WorkspacesRepository,
+    private readonly bands: BandsService,
+  ) {}
 
   @Get('workspaces')
   @SignedIn()
@@ -20,6 +36,20 @@ export class WorkspacesController {
   @Returns(workspaceSchema, 201)
   createBand(@Me() me: Caller, @Body({ schema: newBandSchema }) band: NewBand) {
     return this.workspaces.addBand(me.id, band);
+  }
+
+  @Patch('bands/:bandId')
+  @Member(BAND, 'admin')
+  @Returns(workspaceSchema)
+  changeBand(@MyWorkspace() band: Workspace, @Body({ schema: bandChangesSchema }) changes: BandChanges) {
+    return this.bands.change(band, changes);
+  }
+
+  @Delete('bands/:bandId')
+  @Member(BAND, 'admin')
+  @ReturnsNothing()
+  deleteBand(@MyWorkspace() band: Workspace, @Body({ schema: bandDeletionSchema }) { name }: BandDeletion) {
+    return this.bands.remove(band, name);
   }
 
   @Post('venues')

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import type { NewBand, NewVenue, Workspace } from '@roomtone/core';
+import type { BandChanges, NewBand, NewVenue, Workspace } from '@roomtone/core';
+import { assignments } from '../database/assignments';
 import { Database, sql } from '../database/database';
 
 @Injectable()
@@ -21,6 +22,15 @@ export class WorkspacesRepository {
         INSERT INTO memberships (user_id, band_id, role) SELECT ${founderId}, id, 'admin' FROM band RETURNING role
       )
       SELECT id, 'band' AS kind, name, time_zone, role FROM band, founder`);
+  }
+
+  changeBand(id: string, { name, timeZone }: BandChanges) {
+    return this.db.one<NewBand>(sql`
+      UPDATE bands SET ${assignments({ name, time_zone: timeZone })} WHERE id = ${id} RETURNING name, time_zone`);
+  }
+
+  removeBand(id: string) {
+    return this.db.run(sql`DELETE FROM bands WHERE id = ${id}`);
   }
 
   addVenue(founderId: string, { name, city, timeZone }: NewVenue) {

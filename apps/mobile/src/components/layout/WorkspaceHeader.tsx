@@ -2,6 +2,7 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { Workspace } from '@roomtone/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FeedbackButton } from '@/components/account/FeedbackButton';
 import { Avatar, Icon, Text, Touchable } from '@/components/common';
 
 /** The header of a tab's first screen. `children` is one more icon button. */
@@ -23,6 +24,7 @@ export function WorkspaceHeader({ workspace, children }: { workspace: Workspace;
         </Touchable>
       </View>
       {children}
+      <FeedbackButton />
     </View>
   );
 }

@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Hairline, Row, Text } from '@/components/common';
+import { Avatar, Badge, Hairline, labelWithBadge, Row, Text } from '@/components/common';
+import { ROSTER_TITLES } from '@/components/members/wording';
+import { useReceivedInvites } from '@/hooks/useInvites';
 import { useMe } from '@/hooks/useSession';
 import { useWorkspace, useWorkspaces } from '@/hooks/useWorkspaces';
 import { signOut } from '@/services/account/session';
 import { pickWorkspace } from '@/stores/workspaceStore';
 import { WorkspaceRow } from './WorkspaceRow';
 
-/** What lies behind the page: the person, and their bands and venues. */
+/** What lies behind the page: the person, their bands and venues, invites, members and account. */
 export function DrawerPanel({ onDone }: { onDone: () => void }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const me = useMe();
   const current = useWorkspace();
   const { data: workspaces = [] } = useWorkspaces();
+  const { data: invites = [] } = useReceivedInvites();
 
   const closeAnd = (action: () => void) => () => {
     onDone();
@@ -50,10 +53,29 @@ export function DrawerPanel({ onDone }: { onDone: () => void }) {
         </View>
         <View className="px-3">
           <Hairline />
+          {invites.length > 0 && (
+            <Row
+              icon="mail-unread-outline"
+              title="Invites"
+              aria-label={labelWithBadge('Invites', invites.length)}
+              trailing={<Badge count={invites.length} />}
+              onPress={closeAnd(() => navigation.navigate('Workspaces'))}
+            />
+          )}
+          <Row
+            icon="people-outline"
+            title={ROSTER_TITLES[current.kind]}
+            onPress={closeAnd(() => navigation.navigate('Members', { workspaceId: current.id }))}
+          />
           <Row
             icon="add-circle-outline"
             title="Bands and venues"
             onPress={closeAnd(() => navigation.navigate('Workspaces'))}
+          />
+          <Row
+            icon="person-circle-outline"
+            title="Account"
+            onPress={closeAnd(() => navigation.navigate('Account'))}
           />
           <Row icon="log-out-outline" title="Sign out" onPress={signOut} />
         </View>
