@@ -1,3 +1,5 @@
 import type { AccountService } from '../account/accountService';
+import { keptSessions } from './keptSessions';
+import { resuming } from './resuming';
 
-export const listeningServices: AccountService[] = [];
+export const listeningServices: AccountService[] = [keptSessions, resuming];
