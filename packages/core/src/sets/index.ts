@@ -1,1 +1,3 @@
-export {};
+export * from '../edits';
+export * from './set-list';
+export * from './totals';

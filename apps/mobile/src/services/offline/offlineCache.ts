@@ -1,56 +1,61 @@
-import type { QueryKey } from '@tanstack/react-query';
-import { showToast } from '@/stores/toastStore';
+import type { QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
+import { ApiError, UNREACHABLE } from '@/api/errors';
+import { showError, showToast } from '@/stores/toastStore';
 import type { AccountService } from '../account/accountService';
-import { storageOf } from '../account/accountStorage';
 import { ACCOUNT, queryClient } from '../queryClient';
+import { keptAnswersOf } from './keptAnswers';
 
-interface StoredAnswer {
-  queryKey: QueryKey;
-  data: unknown;
+/** Whether our own server, and not something in between, says that a record has been deleted. */
+export const isGone = (error: unknown) =>
+  error instanceof ApiError &&
+  (error.status === 404 || error.status === 410) &&
+  error.message !== UNREACHABLE;
+
+/** Sets the answer of a query that may not have run yet, and keeps it on the phone. */
+export function keepAnswer(queryKey: QueryKey, data: unknown, updatedAt = Date.now()): void {
+  const options = queryClient.defaultQueryOptions({ queryKey, gcTime: Infinity, meta: { offline: true } });
+  queryClient.getQueryCache().build(queryClient, options).setData(data, { updatedAt, manual: true });
 }
 
-const nameOf = ([scope, ...rest]: QueryKey) => `${String(scope)}/answers/${JSON.stringify(rest)}`;
-const isAnswer = (name: string) => name.split('/')[1] === 'answers';
-let stopSaving: (() => void) | undefined;
+function mirror(event: QueryCacheNotifyEvent, answers: ReturnType<typeof keptAnswersOf>): void {
+  const { query } = event;
+  if (!query.meta?.offline) return;
+  const queryKey = query.queryKey as QueryKey;
+  const outcome = event.type === 'updated' ? event.action.type : event.type;
+
+  if (outcome === 'success') {
+    query.setOptions({ ...query.options, gcTime: Infinity });
+    answers
+      .write(queryKey, query.state.data)
+      .catch(() => showToast('This phone has no room to keep that for offline', { tone: 'bad' }));
+  } else if (outcome === 'error' && isGone(query.state.error)) {
+    query.setState({ data: undefined });
+    answers.forget(queryKey).catch(showError);
+  } else if (outcome === 'removed') {
+    answers.forget(queryKey).catch(showError);
+  }
+}
+
+let stopMirroring: (() => void) | undefined;
 
 /** Keeps the answer of each query marked `meta: { offline: true }`, and puts it back at launch. */
 export const offlineCache: AccountService = {
   async start(userId) {
-    const storage = storageOf(userId);
-    for (const { queryKey, data } of await storage.readMany<StoredAnswer>(
-      (await storage.names()).filter(isAnswer),
-    )) {
-      const options = queryClient.defaultQueryOptions({
-        queryKey,
-        gcTime: Infinity,
-        meta: { offline: true },
-      });
-      queryClient.getQueryCache().build(queryClient, options).setData(data, { updatedAt: 0, manual: true });
-    }
-    stopSaving?.();
-    stopSaving = queryClient.getQueryCache().subscribe((event) => {
-      if (event.type !== 'updated' || event.action.type !== 'success' || !event.query.meta?.offline) return;
-      const answer: StoredAnswer = {
-        queryKey: event.query.queryKey as QueryKey,
-        data: event.query.state.data,
-      };
-      event.query.setOptions({ ...event.query.options, gcTime: Infinity });
-      storage
-        .write(nameOf(answer.queryKey), answer)
-        .catch(() => showToast('This phone has no room to keep that for offline', { tone: 'bad' }));
-    });
+    stopMirroring?.();
+    const answers = keptAnswersOf(userId);
+    // Restored as long out of date, so that a screen that shows one also asks the server.
+    for (const { queryKey, data } of await answers.load()) keepAnswer(queryKey, data, 0);
+    stopMirroring = queryClient.getQueryCache().subscribe((event) => mirror(event, answers));
   },
 
-  async stop(userId) {
-    stopSaving?.();
-    const storage = storageOf(userId);
-    await storage.remove((await storage.names()).filter(isAnswer));
+  stop(userId) {
+    stopMirroring?.();
+    return keptAnswersOf(userId).forgetAll();
   },
 
-  async keepOnly(workspaceIds, userId) {
+  keepOnly(workspaceIds, userId) {
     const isLost = (scope: unknown) => ![ACCOUNT, ...workspaceIds].includes(String(scope));
     queryClient.removeQueries({ predicate: (query) => isLost(query.queryKey[0]) });
-    const storage = storageOf(userId);
-    await storage.remove((await storage.names()).filter((name) => isLost(name.split('/')[0])));
+    return keptAnswersOf(userId).forgetScopes(isLost);
   },
 };
