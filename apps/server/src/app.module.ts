@@ -1,11 +1,13 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
+import { AccountModule } from './account/account.module';
 import { adapterProviders, type Adapters } from './adapters';
 import { AuthModule } from './auth/auth.module';
 import { AdminCommands } from './common/admin-commands';
 import { RateLimits } from './common/rate-limits';
 import { Signer } from './common/signer';
 import { Database } from './database/database';
+import { FeedbackModule } from './feedback/feedback.module';
 import { GigsModule } from './gigs/gigs.module';
 import { HealthController } from './http/health.controller';
 import { Jobs } from './jobs/jobs';
@@ -27,6 +29,8 @@ import { WorkspacesModule } from './workspaces/workspaces.module';
     AuthModule,
     WorkspacesModule,
     MembersModule,
+    AccountModule,
+    FeedbackModule,
     SongsModule,
     SetsModule,
     RehearsalsModule,

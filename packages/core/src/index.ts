@@ -4,6 +4,7 @@ export * from './common/fields';
 export * from './common/format';
 export * from './common/paging';
 export * from './common/text';
+export * from './edits';
 export * from './gigs';
 export * from './members';
 export * from './open-mics';

@@ -1,3 +1,2 @@
-export * from '../edits';
 export * from './set-list';
 export * from './totals';
