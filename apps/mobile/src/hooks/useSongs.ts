@@ -1,24 +1,40 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { withSongs } from '@roomtone/core';
+import { useEffect, useMemo } from 'react';
+import { isUnreachable } from '@/api/errors';
 import { songsApi } from '@/api/songsApi';
-import { useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';
+import { useDrafts, useRecord, useStoredRecords } from './useRecords';
 
-/** All of a band's songs by title, without their charts. The first page shows at once and the rest follow. */
+/**
+ * All of a band's songs by title, without their charts, so that searching and picking need no signal.
+ * The first page shows at once and the rest follow.
+ */
 export function useSongs(bandId: string) {
-  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = usePagedQuery({
+  const {
+    data: listed,
+    error,
+    refetch,
+    hasNextPage,
+    isFetching,
+    fetchNextPage,
+  } = usePagedQuery({
     queryKey: [bandId, 'songs', 'all'],
     fetchPage: (cursor) => songsApi.list(bandId, cursor),
     offline: true,
   });
   useEffect(() => {
     if (hasNextPage && !isFetching && !error) void fetchNextPage({ cancelRefetch: false });
-  }, [data, hasNextPage, isFetching, error, fetchNextPage]);
+  }, [listed, hasNextPage, isFetching, error, fetchNextPage]);
+
+  const drafts = useDrafts('song', bandId);
+  const stored = useStoredRecords('song', bandId);
+  const data = useMemo(() => {
+    if (listed) return withSongs(listed, drafts);
+    const onPhone = [...stored, ...drafts];
+    return isUnreachable(error) && onPhone.length ? withSongs([], onPhone) : undefined;
+  }, [listed, drafts, stored, error]);
+
   return { data, error, refetch };
 }
 
-export const useSong = (bandId: string, id: string) =>
-  useQuery({ queryKey: [bandId, 'songs', id], queryFn: () => songsApi.get(id) });
-
-export const useAddSong = (bandId: string) =>
-  useChange((title: string) => songsApi.add(bandId, title), [bandId, 'songs']);
+export const useSong = (bandId: string, id: string) => useRecord('song', bandId, id);

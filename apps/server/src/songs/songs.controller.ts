@@ -1,15 +1,18 @@
-import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Post, Put, Query } from '@nestjs/common';
 import {
   pageQuerySchema,
   pageSchema,
+  savedSchema,
+  songEditSchema,
   songInputSchema,
   songSchema,
   songSummarySchema,
   type PageQuery,
+  type SongEdit,
   type SongInput,
 } from '@roomtone/core';
 import { BAND, SONG } from '../access/resources';
-import { Id, Member } from '../access/rules';
+import { Id, Me, Member, type Caller } from '../access/rules';
 import { Returns, ReturnsNothing } from '../http/openapi';
 import { SongsService } from './songs.service';
 
@@ -29,6 +32,18 @@ export class SongsController {
   @Returns(songSchema, 201)
   add(@Id('bandId') bandId: string, @Body({ schema: songInputSchema }) song: SongInput) {
     return this.songs.add(bandId, song);
+  }
+
+  @Put('bands/:bandId/songs/:id')
+  @Member(BAND)
+  @Returns(savedSchema(songSchema))
+  save(
+    @Me() me: Caller,
+    @Id('bandId') bandId: string,
+    @Id() id: string,
+    @Body({ schema: songEditSchema }) edit: SongEdit,
+  ) {
+    return this.songs.save(me.id, bandId, id, edit);
   }
 
   @Get('songs/:id')

@@ -1,7 +1,12 @@
 import { Module } from '@nestjs/common';
+import { EditsModule } from '../edits/edits.module';
 import { SongsController } from './songs.controller';
 import { SongsRepository } from './songs.repository';
 import { SongsService } from './songs.service';
 
-@Module({ controllers: [SongsController], providers: [SongsService, SongsRepository] })
+@Module({
+  imports: [EditsModule],
+  controllers: [SongsController],
+  providers: [SongsService, SongsRepository],
+})
 export class SongsModule {}

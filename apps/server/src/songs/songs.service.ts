@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable, NotFoundException } from '@nestjs/common';
-import type { PageQuery, SongInput } from '@roomtone/core';
+import { songInputSchema, type PageQuery, type SongEdit, type SongInput } from '@roomtone/core';
+import { EditsService } from '../edits/edits.service';
 import { NOT_FOUND } from '../http/errors';
 import { SongsRepository } from './songs.repository';
 
 @Injectable()
 export class SongsService {
-  constructor(private readonly songs: SongsRepository) {}
+  constructor(
+    private readonly songs: SongsRepository,
+    private readonly edits: EditsService,
+  ) {}
 
   list(bandId: string, page: PageQuery) {
     return this.songs.list(bandId, page);
@@ -20,6 +24,17 @@ export class SongsService {
 
   add(bandId: string, input: SongInput) {
     return this.songs.put(bandId, randomUUID(), input);
+  }
+
+  save(editorId: string, bandId: string, id: string, { baseUpdatedAt, ...input }: SongEdit) {
+    return this.edits.save(
+      { kind: 'song', bandId, id, editorId, baseUpdatedAt },
+      {
+        fields: songInputSchema,
+        read: () => this.songs.find(id),
+        write: () => this.songs.put(bandId, id, input),
+      },
+    );
   }
 
   remove(id: string) {

@@ -1,5 +1,6 @@
+export * from './capo';
 export * from './chart';
-export * from './chords';
+export * from './import/import-song';
 export * from './key-detection';
 export * from './keys';
 export * from './search';

@@ -1,7 +1,7 @@
-import { chordQuality, parseChord, type Chord, type ChordQuality } from './chords';
+import { chordQuality, parseChord, type ChordQuality } from './chords';
 import { isMinorKey, SONG_KEYS } from './keys';
 import { BRACKETED } from './marks';
-import { pitchOf, toPitch } from './notes';
+import { pitchOf, toPitch, withPlainSigns, type Pitch } from './notes';
 
 type Scale = Record<number, ChordQuality[]>;
 
@@ -25,23 +25,43 @@ const MINOR: Scale = {
   10: ['major'],
 };
 
-function scoreOf(key: string, chords: Chord[]): number {
+/** What opening and closing on the tonic chord add, where each other part of the score is worth up to `PART`. */
+const PART = 10;
+const OPENS = 2;
+const CLOSES = 1;
+
+/** Keys that charts also write under another name. */
+const OTHER_NAMES: Record<string, string> = { 'F#': 'Gb', Db: 'C#', Ebm: 'D#m', 'G#m': 'Abm', Bbm: 'A#m' };
+
+interface Played {
+  root: Pitch;
+  quality: ChordQuality;
+}
+
+function scoreOf(key: string, chords: Played[]): number {
+  const tonic = pitchOf(key);
   const scale = isMinorKey(key) ? MINOR : MAJOR;
-  return chords.reduce((score, chord, at) => {
-    const degree = toPitch(chord.root - pitchOf(key));
-    const quality = chordQuality(chord);
-    const atHome = scale[degree];
-    if (!atHome) return score;
-    const fits = quality === 'open' || atHome.includes(quality);
-    const weight = at === 0 || at === chords.length - 1 ? 2 : 1;
-    return score + weight * (1 + Number(fits) + Number(fits && degree === 0));
-  }, 0);
+  const atHome = ({ root }: Played) => scale[toPitch(root - tonic)] ?? [];
+  const rootFits = (chord: Played) => atHome(chord).length > 0;
+  const qualityFits = (chord: Played) =>
+    chord.quality === 'open' ? rootFits(chord) : atHome(chord).includes(chord.quality);
+  const isTonic = (chord: Played) => chord.root === tonic && qualityFits(chord);
+
+  const [first, last] = [chords.slice(0, 1), chords.slice(-1)];
+  const counted = [...first, ...chords, ...last];
+  const fit = [rootFits, qualityFits, isTonic].reduce((sum, holds) => sum + counted.filter(holds).length, 0);
+  const ends = OPENS * Number(first.some(isTonic)) + CLOSES * Number(last.some(isTonic));
+  return PART * fit + ends * counted.length;
 }
 
 /** The likeliest of the 24 keys; null for a chart without chords. A tie goes to the major key. */
 export function detectKey(body: string): string | null {
-  const chords = [...body.matchAll(BRACKETED)].flatMap(([, token = '']) => parseChord(token) ?? []);
+  const chords = Array.from(body.matchAll(BRACKETED))
+    .flatMap(([, token = '']) => parseChord(token) ?? [])
+    .map((chord) => ({ root: chord.root, quality: chordQuality(chord) }));
   if (!chords.length) return null;
   const scores = SONG_KEYS.map((key) => scoreOf(key, chords));
-  return SONG_KEYS[scores.indexOf(Math.max(...scores))] ?? null;
+  const key = SONG_KEYS[scores.indexOf(Math.max(...scores))] ?? '';
+  const otherName = OTHER_NAMES[key];
+  return otherName && withPlainSigns(body).includes(`[${otherName}`) ? otherName : key;
 }

@@ -23,3 +23,10 @@ export function spellingOfKey(key: string): Spelling {
   if (key === 'C' || key === 'Am') return NO_SIGNATURE;
   return /^(.b|F$|[CDFG]m)/.test(key) ? FLATS : SHARPS;
 }
+
+/** The chords most played in a key, the tonic first. */
+export function chordsOfKey(key: string): string[] {
+  const [model, chords] = isMinorKey(key) ? ['A', 'Am Dm Em C F G E7'] : ['C', 'C F G Am Dm Em G7'];
+  const steps = pitchOf(key) - pitchOf(model);
+  return chords.split(' ').map((chord) => spell(pitchOf(chord) + steps, spellingOfKey(key)) + chord.slice(1));
+}

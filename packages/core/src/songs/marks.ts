@@ -3,14 +3,15 @@ import { parseChord } from './chords';
 /** Something in square brackets; the group is what they hold. */
 export const BRACKETED = /\[([^[\]\n]+)\]/g;
 
-const SECTION =
-  /^\(?(\d\w* |final |last )?((pre|post)[- ]?)?(verse|chorus|refrain|bridge|intro|outro|interlude|instrumental|solo|coda|ending|tag|hook|riff|vamp|turnaround|break(down)?|middle (8|eight))\b/i;
+export const SECTION_NAME =
+  '(?:\\d\\w* |final |last )?(?:(?:pre|post)[- ]?)?' +
+  '(?:verse|chorus|refrain|bridge|intro|outro|interlude|instrumental|solo|coda|ending|tag|hook|riff|vamp|turnaround|break(?:down)?|middle (?:8|eight))';
+const SECTION = new RegExp(`^\\(?${SECTION_NAME}(?![a-z])`, 'i');
 const CUE =
   /\b(stop|hold|tacet|fade|repeat|pause|rest|end|solo|riff|chorus|verse|capo|ring|mute|strum|rit|slow(ly)?|build|spoken)\b/i;
 /** "N.C.", "x2", "3x", bar lines and strokes, or anything after an asterisk. */
 const SIGN = /^\(?(n\.?c\.?|[x×] ?\d*|\d+ ?[x×])\)?$|^[-|/:.%() ]+$|^\*/i;
 
-export const isSectionName = (text: string) => SECTION.test(text);
 export const isSign = (text: string) => SIGN.test(text);
 
 /** A label tells the player something and is never transposed. What is neither chord nor label is `invalid`. */
@@ -19,7 +20,7 @@ export type MarkKind = 'chord' | 'label' | 'invalid';
 export function kindOfMark(token: string): MarkKind {
   if (parseChord(token)) return 'chord';
   const text = token.trim();
-  return isSectionName(text) || isSign(text) || CUE.test(text) ? 'label' : 'invalid';
+  return SECTION.test(text) || isSign(text) || CUE.test(text) ? 'label' : 'invalid';
 }
 
 /** The heading that a line is, if it is one: a label, or words in any language, alone in brackets. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { longText, optionalLine, requiredLine } from '../common/fields';
+import { editBaseShape } from '../sets/edits';
 import { withPlainSigns } from './notes';
 
 export const SONG_LIMITS = { title: 120, body: 20_000, slowestBpm: 20, fastestBpm: 400, minutes: 120 };
@@ -52,6 +53,16 @@ export const songInputSchema = z.object({
 });
 export type SongInput = z.infer<typeof songInputSchema>;
 
+export const songEditSchema = songInputSchema.extend(editBaseShape);
+export type SongEdit = z.infer<typeof songEditSchema>;
+
 /** The key that a song is in: the band's own word, or else the detected one. */
 export const songKey = (song: Pick<SongSummary, 'keyOverride' | 'detectedKey'>) =>
   song.keyOverride ?? song.detectedKey;
+
+/** "3:45" in seconds: null when empty, and NaN for other text, which the schema refuses. */
+export function parseSongLength(text: string): number | null {
+  if (!text.trim()) return null;
+  const [, hours = 0, wholeMinutes, seconds] = /^(?:(\d):)?(\d{1,3})[:.,]([0-5]\d)$/.exec(text.trim()) ?? [];
+  return Number(hours) * 3600 + Number(wholeMinutes) * 60 + Number(seconds);
+}

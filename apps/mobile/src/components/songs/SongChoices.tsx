@@ -1,8 +1,9 @@
-import { foldText, searchSongs, type SongSummary } from '@roomtone/core';
+import { foldText, searchSongs, songInputSchema, type SongSummary } from '@roomtone/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, ChoiceRow, Icon, Loaded, Row, SearchField, Text } from '@/components/common';
-import { useAddSong, useSongs } from '@/hooks/useSongs';
+import { useSongs } from '@/hooks/useSongs';
+import { blankSong, saveSong } from '@/services/songs/saveSong';
 import { songRow } from './songRow';
 
 const ROWS_AT_A_TIME = 40;
@@ -33,7 +34,6 @@ export function SongChoices({
   children,
 }: SongChoicesProps) {
   const songs = useSongs(bandId);
-  const addSong = useAddSong(bandId);
   const [search, setSearch] = useState('');
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
 
@@ -43,7 +43,7 @@ export function SongChoices({
   const isNewTitle = title !== '' && !found.some((song) => foldText(song.title) === foldText(title));
 
   async function addAndChoose() {
-    const song = await addSong(title);
+    const song = await saveSong(blankSong(bandId), songInputSchema.parse({ title }));
     setSearch('');
     await onChoose(song);
   }
