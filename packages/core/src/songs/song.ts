@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { longText, optionalLine, requiredLine } from '../common/fields';
-import { editBaseShape } from '../sets/edits';
+import { editBaseShape } from '../edits';
 import { withPlainSigns } from './notes';
 
 export const SONG_LIMITS = { title: 120, body: 20_000, slowestBpm: 20, fastestBpm: 400, minutes: 120 };
