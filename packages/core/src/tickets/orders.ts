@@ -40,3 +40,7 @@ export type TicketOrder = z.infer<typeof ticketOrderSchema>;
 /** A page of orders or of the door list. `q` finds names, e-mail addresses and order codes. */
 export const buyerQuerySchema = pageQuerySchema.extend({ q: optionalLine(120).default('') });
 export type BuyerQuery = z.infer<typeof buyerQuerySchema>;
+
+/** `owed` keeps only the orders whose refund is under way or has failed. */
+export const orderQuerySchema = buyerQuerySchema.extend({ owed: z.stringbool().default(false) });
+export type OrderQuery = z.infer<typeof orderQuerySchema>;
