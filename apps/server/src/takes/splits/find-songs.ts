@@ -3,7 +3,9 @@ import { LEVELS_PER_SEC, levelToDb, quantile, type Levels } from '../audio/level
 
 const SILENT_DB = -75;
 /** How far below the band's usual level a moment stops counting for a song and starts counting against one. */
-const PLAYING_RANGE_DB = 11;
+const PLAYING_RANGE_DB = 10;
+/** How much quieter still a song's opening or ending may be. */
+const SOFT_PLAYING_DB = 5.5;
 /** No one moment, a cymbal or a dead stop, counts for more than this. */
 const STRONGEST_EVIDENCE_DB = 4;
 /** A start or an end must be borne out by this many seconds of the strongest evidence. */
@@ -35,6 +37,10 @@ function dividingLine(db: Float64Array): number {
   return Math.max(line, SILENT_DB);
 }
 
+/** From 1 for a moment well above the line to -1 for one well below. */
+const evidenceOver = (db: Float64Array, line: number) =>
+  db.map((each) => Math.max(-1, Math.min(1, (each - line) / STRONGEST_EVIDENCE_DB)));
+
 interface Stretch {
   start: number;
   end: number;
@@ -60,22 +66,44 @@ function bestStretches(evidence: Float64Array, price: number): Stretch[] {
   return stretches.reverse();
 }
 
+/** How many of the first moments belong together: as many as make their evidence add up highest. */
+function reachInto(evidence: Float64Array): number {
+  let [sum, best, reach] = [0, 0, 0];
+  for (const [at, weight] of evidence.entries()) {
+    sum += weight;
+    if (sum > best) [best, reach] = [sum, at + 1];
+    if (sum < best - CUT_COST_SEC * LEVELS_PER_SEC) break;
+  }
+  return reach;
+}
+
 /** Where the band is playing. Between songs a room is not silent but much quieter, with talk and tuning. */
 export function findSongs(levels: Levels): TimeRange[] {
-  const db = smoothedDb(levels);
-  const line = dividingLine(db);
-  const evidence = db.map((each) => Math.max(-1, Math.min(1, (each - line) / STRONGEST_EVIDENCE_DB)));
+  const smoothed = smoothedDb(levels);
+  const line = dividingLine(smoothed);
 
-  const songs: TimeRange[] = [];
-  for (const { start, end } of bestStretches(evidence, 2 * CUT_COST_SEC * LEVELS_PER_SEC)) {
-    const [startSec, endSec, previous] = [start / LEVELS_PER_SEC, end / LEVELS_PER_SEC, songs.at(-1)];
-    if (previous && startSec - previous.endSec <= LONGEST_STOP_SEC) previous.endSec = endSec;
-    else songs.push({ startSec, endSec });
+  const played: Stretch[] = [];
+  for (const { start, end } of bestStretches(
+    evidenceOver(smoothed, line),
+    2 * CUT_COST_SEC * LEVELS_PER_SEC,
+  )) {
+    const previous = played.at(-1);
+    if (previous && start - previous.end <= LONGEST_STOP_SEC * LEVELS_PER_SEC) previous.end = end;
+    else played.push({ start, end });
   }
-  return songs
-    .filter(({ startSec, endSec }) => endSec - startSec >= SHORTEST_SONG_SEC)
-    .map(({ startSec, endSec }) => ({
-      startSec: Math.max(0, startSec - LEAD_IN_SEC),
-      endSec: Math.min(levels.length / LEVELS_PER_SEC, endSec + RING_OUT_SEC),
-    }));
+  const songs = played.filter(({ start, end }) => end - start >= SHORTEST_SONG_SEC * LEVELS_PER_SEC);
+
+  // A soft opening or ending is hardly louder than talk, but it is steady where talk keeps dropping away.
+  const steady = evidenceOver(Float64Array.from(levels, levelToDb), line - SOFT_PLAYING_DB);
+  return songs.map(({ start, end }, index) => {
+    const [before, after] = [songs[index - 1], songs[index + 1]];
+    const earliest = before ? Math.floor((before.end + start) / 2) : 0;
+    const latest = after ? Math.floor((end + after.start) / 2) : levels.length;
+    const opening = reachInto(steady.slice(earliest, start).reverse()) + LEAD_IN_SEC * LEVELS_PER_SEC;
+    const ending = reachInto(steady.subarray(end, latest)) + RING_OUT_SEC * LEVELS_PER_SEC;
+    return {
+      startSec: Math.max(earliest, start - opening) / LEVELS_PER_SEC,
+      endSec: Math.min(latest, end + ending) / LEVELS_PER_SEC,
+    };
+  });
 }
