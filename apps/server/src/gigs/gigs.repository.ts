@@ -50,7 +50,7 @@ export class GigsRepository {
   }
 
   findShared(shareToken: string) {
-    return this.db.maybe<GigRecord>(sql`SELECT ${GIG_WITH_BILL} FROM gigs WHERE share_token = ${shareToken}`);
+    return this.db.maybe<{ id: string }>(sql`SELECT id FROM gigs WHERE share_token = ${shareToken}`);
   }
 
   /** Coming gigs from `tonight` on, or past ones from the latest back. */
@@ -77,6 +77,13 @@ export class GigsRepository {
     return this.db.many<Pick<GigRecord, 'id' | 'date' | 'timeZone' | 'status'>>(
       sql`SELECT id, date, time_zone, status FROM gigs WHERE status = 'confirmed' AND date <= ${day}`,
     );
+  }
+
+  comingAt(venueId: string, now: Date) {
+    return this.db.many<{ id: string }>(sql`
+      SELECT id FROM gigs
+      WHERE venue_id = ${venueId} AND status IN ('hold', 'confirmed')
+        AND date >= (${now}::timestamptz AT TIME ZONE time_zone)::date`);
   }
 
   /** Adds nothing where the venue has a gig that night. */

@@ -122,6 +122,12 @@ export class GigsService implements OnModuleInit {
     });
   }
 
+  /** For a venue that is about to be deleted: its bands hear that nobody runs these gigs any more. */
+  async cancelComing(venueId: string): Promise<void> {
+    for (const { id } of await this.gigs.comingAt(venueId, this.clock.now()))
+      await this.change(id, { status: 'cancelled' });
+  }
+
   async removeOwn(gigId: string): Promise<void> {
     if (!(await this.gigs.removeOwn(gigId)))
       throw new ConflictException('A venue’s gig is shared with its bands. Cancel it instead.');

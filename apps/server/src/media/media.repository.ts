@@ -16,7 +16,16 @@ export class MediaRepository {
     return this.db.run(sql`INSERT INTO media (id, ${raw(`${owner.kind}_id`)}) VALUES (${id}, ${owner.id})`);
   }
 
-  require(id: string) {
-    return this.db.one(sql`SELECT id FROM media WHERE id = ${id}`);
+  async exists(id: string): Promise<boolean> {
+    return Boolean(await this.db.maybe(sql`SELECT id FROM media WHERE id = ${id}`));
+  }
+
+  removeUnusedBefore(moment: Date) {
+    return this.db.run(sql`
+      DELETE FROM media WHERE id IN (
+        SELECT id FROM media WHERE created_at < ${moment}
+        EXCEPT SELECT unnest(photo_ids || stage_plot_id) FROM advances
+        EXCEPT SELECT photo_id FROM venues
+      )`);
   }
 }

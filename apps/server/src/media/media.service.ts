@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
-import { BadRequestException, ForbiddenException, Injectable } from '@nestjs/common';
-import { NOT_ALLOWED, pictureUploadSchema, type Picture } from '@roomtone/core';
+import { readFile, writeFile } from 'node:fs/promises';
+import { ForbiddenException, Injectable, NotFoundException } from '@nestjs/common';
+import { NOT_ALLOWED, type Picture } from '@roomtone/core';
 import pLimit from 'p-limit';
 import { Access } from '../access/access';
 import { WORKSPACE } from '../access/resources';
 import { RateLimits, type RateLimit } from '../common/rate-limits';
 import { Signer, type SignedQuery } from '../common/signer';
-import { invalidInput } from '../http/errors';
+import { NOT_FOUND } from '../http/errors';
 import { Settings } from '../settings';
 import { MediaStore } from '../storage/media-store';
 import { MediaRepository } from './media.repository';
@@ -47,34 +47,26 @@ export class MediaService {
     return `${this.settings.publicUrl}${path}?signature=${this.signer.sign(path)}`;
   }
 
-  /** Checks the fields here, not in a pipe, so that a refused upload leaves no file behind. */
-  async add(userId: string, fields: unknown, upload?: { path: string }): Promise<Picture> {
-    if (!upload) throw new BadRequestException('Attach the picture as "file"');
-    try {
-      const { data, error } = pictureUploadSchema.safeParse(fields);
-      if (error) throw invalidInput(error.issues);
-      const [owner] = await this.access.require(userId, WORKSPACE, data.workspaceId);
-      await this.limits.spend(UPLOADS, userId);
-      const renditions = await this.inTurn(() => makeRenditions(upload.path));
-      const id = randomUUID();
-      for (const rendition of renditionSchema.options) {
-        const scratchPath = this.store.scratchPath();
-        await writeFile(scratchPath, renditions[rendition]);
-        await this.store.keep(scratchPath, keyOf(id, rendition));
-      }
-      await this.media.add(id, owner);
-      return this.picture(id);
-    } finally {
-      await rm(upload.path, { force: true });
+  async add(userId: string, workspaceId: string, uploadPath: string): Promise<Picture> {
+    const [owner] = await this.access.require(userId, WORKSPACE, workspaceId);
+    await this.limits.spend(UPLOADS, userId);
+    const renditions = await this.inTurn(() => makeRenditions(uploadPath));
+    const id = randomUUID();
+    for (const rendition of renditionSchema.options) {
+      const scratchPath = this.store.scratchPath();
+      await writeFile(scratchPath, renditions[rendition]);
+      await this.store.keep(scratchPath, keyOf(id, rendition));
     }
+    await this.media.add(id, owner);
+    return this.picture(id);
   }
 
-  /** The file behind a signed address. */
-  async locate(id: string, rendition: Rendition, query: SignedQuery): Promise<string> {
+  /** The JPEG behind a signed address. */
+  async read(id: string, rendition: Rendition, query: SignedQuery): Promise<Buffer> {
     const path = pathOf(id, rendition);
     if (query.expires) this.signer.requireSignedUrl(path, query);
     else if (!this.signer.verify(path, query.signature)) throw new ForbiddenException(NOT_ALLOWED);
-    await this.media.require(id);
-    return this.store.pathOf(keyOf(id, rendition));
+    if (!(await this.media.exists(id))) throw new NotFoundException(NOT_FOUND);
+    return readFile(this.store.pathOf(keyOf(id, rendition)));
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { daySchema, optionalLine, requiredLine, timeOfDaySchema } from '../common/fields';
+import { formatDay, formatTimeOfDay, joinDetails } from '../common/format';
 import { pageQuerySchema } from '../common/paging';
 import { actSchema, billedActSchema } from './bill';
 import { gigStatusSchema } from './status';
@@ -23,6 +24,10 @@ export const gigSummarySchema = z
   })
   .meta({ id: 'GigSummary' });
 export type GigSummary = z.infer<typeof gigSummarySchema>;
+
+/** "Friday, Feb 12 · Doors 7:30 pm" */
+export const describeGigNight = ({ date, doorsAt }: GigSummary, style: 'long' | 'dated' | 'full') =>
+  joinDetails(formatDay(date, style), doorsAt && `Doors ${formatTimeOfDay(doorsAt)}`);
 
 /** The gig page, as one person sees it. */
 export const gigSchema = gigSummarySchema

@@ -4,8 +4,7 @@ import { assignments } from '../../database/assignments';
 import { Database, sql, type Sql } from '../../database/database';
 import { MediaService } from '../../media/media.service';
 
-export type AdvanceFields = Required<AdvanceChanges>;
-type AdvanceRow = Omit<Advance, 'photos' | 'stagePlot'> & AdvanceFields & { actId: string };
+type AdvanceRow = Omit<Advance, 'photos' | 'stagePlot'> & Required<AdvanceChanges> & { actId: string };
 
 /** Each act beside the `source` of its words and pictures: its own advance, or else its band's last one. */
 const ACTS_WITH_SOURCE = sql`
@@ -38,12 +37,13 @@ export class AdvancesRepository {
     return this.withPictures(await this.db.one<AdvanceRow>(this.select(sql`act.id = ${actId}`)));
   }
 
-  /** Gives an act an advance of its own, if it has none yet. */
-  start(actId: string) {
-    return this.db.run(sql`
+  /** Gives an act an advance of its own if it has none yet, and holds off other writers until the transaction ends. */
+  async lock(actId: string): Promise<Advance> {
+    await this.db.run(sql`
       INSERT INTO advances (act_id, band_id, run_of_show, bio, stage_plot_id, photo_ids)
       SELECT act.id, act.band_id, ${SOURCE_FIELDS} FROM ${ACTS_WITH_SOURCE} WHERE act.id = ${actId}
-      ON CONFLICT DO NOTHING`);
+      ON CONFLICT (act_id) DO UPDATE SET act_id = excluded.act_id`);
+    return this.ofAct(actId);
   }
 
   update(actId: string, { runOfShow, bio, photoIds, stagePlotId }: AdvanceChanges) {

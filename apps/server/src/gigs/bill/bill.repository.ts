@@ -29,9 +29,9 @@ export class BillRepository {
       FROM gigs WHERE id = ${gigId}`);
   }
 
-  update(gigId: string, actId: string, { name, setMinutes }: ActChanges) {
+  update(actId: string, { name, setMinutes }: ActChanges) {
     return this.db.run(sql`
-      UPDATE gig_acts SET ${assignments({ name, set_minutes: setMinutes })} WHERE id = ${actId} AND gig_id = ${gigId}`);
+      UPDATE gig_acts SET ${assignments({ name, set_minutes: setMinutes })} WHERE id = ${actId}`);
   }
 
   /** Acts that `actIds` leaves out, such as one that a colleague just added, follow in their old order. */
