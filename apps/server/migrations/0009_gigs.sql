@@ -37,7 +37,7 @@ CREATE INDEX ON gig_acts (band_id, gig_date, gig_id);
 
 -- Gigs hold their own copy of each name, so that one side's history outlives the other side.
 CREATE FUNCTION full_address(venue venues) RETURNS text LANGUAGE sql IMMUTABLE
-  RETURN concat_ws(', ', nullif(venue.address, ''), venue.city);
+  AS $$ SELECT concat_ws(', ', nullif(venue.address, ''), venue.city) $$;
 
 CREATE FUNCTION copy_venue_to_gigs() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
