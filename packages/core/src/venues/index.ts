@@ -1,1 +1,9 @@
-export {};
+export * from './calendar';
+export * from './claims';
+export * from './date-rules';
+export * from './directory';
+export * from './listing';
+export * from './requests';
+export * from './venue';
+export * from './web-address';
+export * from './weekly-target';

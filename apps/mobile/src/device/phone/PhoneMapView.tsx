@@ -1,3 +1,39 @@
-export function PhoneMapView() {
-  return null;
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+import { useColors, useScheme } from '@/theme/ThemeScope';
+import { regionAround, type MapViewProps } from '../map';
+
+export function PhoneMapView({ pins, onPinPress, fallback, style }: MapViewProps) {
+  const { brand } = useColors();
+  const scheme = useScheme();
+  // Google's map ends the app if it is mounted without a key.
+  if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapsKey) return fallback;
+
+  const region = regionAround(pins);
+  const movable = Boolean(onPinPress);
+  return (
+    <MapView
+      // Android reads the theme only as the map mounts, and both phones the first region.
+      key={[scheme, ...Object.values(region)].join()}
+      initialRegion={region}
+      userInterfaceStyle={scheme}
+      scrollEnabled={movable}
+      zoomEnabled={movable}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      style={style}
+    >
+      {pins.map(({ id, name, lat, lng }) => (
+        <Marker
+          key={id}
+          title={name}
+          coordinate={{ latitude: lat, longitude: lng }}
+          pinColor={brand}
+          onPress={() => onPinPress?.(id)}
+        />
+      ))}
+    </MapView>
+  );
 }
