@@ -17,7 +17,7 @@ const DATE_STYLES = [
 
 /** Four bare digits after a date are as often a counter as a time, so they are left alone. */
 const TIME =
-  /^(?:[-_T ]+|,? at )([01]?\d|2[0-3])(?:[-_.:h ]|(?=\d{4}))([0-5]\d)(?:[-_.:m ]?[0-5]\d)?(?!\d)\s*([ap]m\b)?/i;
+  /^(?:[-_T ]*|,? at )([01]?\d|2[0-3])(?:[-_.:h ]|(?=\d{4}))([0-5]\d)(?:[-_.:m ]?[0-5]\d)?(?!\d)\s*([ap]m\b)?/i;
 
 /** Earlier than this, a file's date comes from a clock that nobody set. */
 const EARLIEST = Date.UTC(2001, 0, 2);

@@ -15,7 +15,7 @@ export const unsentTakeSchema = z.object({
   /** The sound's name in the phone's storage. */
   file: z.string(),
   /** `recording` outlasts a crash, and marks what to offer at the next launch. `held` waits for the person. */
-  stage: z.enum(['recording', 'queued', 'held', 'sent']),
+  stage: z.enum(['recording', 'queued', 'held']),
   /** Why it is held, fit to show. */
   heldBecause: z.string().optional(),
   name: z.string(),
