@@ -1,4 +1,5 @@
 import type {
+  Day,
   NewNote,
   NoteText,
   Page,
@@ -15,6 +16,10 @@ export type TakeFilter = Pick<SessionQuery, 'songId' | 'starred' | 'date'>;
 export const takesApi = {
   sessions: (bandId: string, query: Partial<SessionQuery>) =>
     http.get<Page<TakeSession>>(`/bands/${bandId}/sessions`, query),
+  /** One date's session; it has no takes if there is none. */
+  async session(bandId: string, date: Day): Promise<TakeSession> {
+    return (await takesApi.sessions(bandId, { date })).items[0] ?? { date, place: null, takes: [] };
+  },
   get: (id: string) => http.get<Take>(`/takes/${id}`),
   change: (id: string, changes: TakeChanges) => http.patch<Take>(`/takes/${id}`, changes),
   remove: (id: string) => http.delete(`/takes/${id}`),

@@ -11,7 +11,6 @@ import { usePagedQuery } from './usePagedQuery';
 const WHILE_PROCESSING_MS = 1000;
 
 export const takesKey = (bandId: string) => [bandId, 'takes'];
-export const isFiltered = (filter: TakeFilter) => Object.values(filter).some(Boolean);
 
 const pollMs = (takes: Take[]) => takes.some(({ status }) => status === 'processing') && WHILE_PROCESSING_MS;
 const takesOf = (sessions: TakeSession[]) => sessions.flatMap((session) => session.takes);
@@ -22,7 +21,7 @@ async function fetchSessions(bandId: string, filter: TakeFilter, cursor: string 
   const [newest = '', oldest = ''] = [page.items[0]?.date, page.items.at(-1)?.date];
   const covers = (date: Day) => (!cursor || date <= newest) && (!page.nextCursor || date >= oldest);
   updateQueue(takesOf(page.items));
-  if (!isFiltered(filter)) updateKept(bandId, page.items, covers);
+  if (!Object.values(filter).some(Boolean)) updateKept(bandId, page.items, covers);
   return page;
 }
 
@@ -31,6 +30,12 @@ export const useSessions = (bandId: string, filter: TakeFilter = {}) =>
     queryKey: [...takesKey(bandId), 'sessions', filter],
     fetchPage: (cursor) => fetchSessions(bandId, filter, cursor),
     pollMs: (sessions) => pollMs(takesOf(sessions)),
+  });
+
+export const useWholeSession = (bandId: string, date: Day) =>
+  useQuery({
+    queryKey: [...takesKey(bandId), 'session', date],
+    queryFn: () => takesApi.session(bandId, date),
   });
 
 export const useTake = (bandId: string, id: string) =>

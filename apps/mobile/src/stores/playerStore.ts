@@ -30,8 +30,20 @@ export interface PlayerState {
 
 export const usePlayerStore = create<PlayerState>(() => ({ queue: [], index: 0, phase: 'paused', rate: 1 }));
 
+interface Position {
+  positionSec: number;
+  durationSec: number;
+  draggedSec?: number;
+}
+
 /** Apart from the rest, so that a tick redraws only what shows the time. */
-export const usePositionStore = create(() => ({ positionSec: 0, durationSec: 0 }));
+export const usePositionStore = create<Position>(() => ({ positionSec: 0, durationSec: 0 }));
+
+/** The time to show, which follows the finger during a drag. */
+export function useShownTime() {
+  const { positionSec, draggedSec, durationSec } = usePositionStore();
+  return { shownSec: draggedSec ?? positionSec, durationSec };
+}
 
 export const isTake = (track: Track): track is Take => 'status' in track;
 export const canSeek = (track: Track) => isTake(track) || track.seekable !== false;
@@ -39,6 +51,7 @@ export const currentTrack = ({ queue, index } = usePlayerStore.getState()) => qu
 
 export const useCurrentTrack = () => usePlayerStore(currentTrack);
 export const useNextTrack = () => usePlayerStore(({ queue, index }) => queue[index + 1]);
+export const useIsPaused = () => usePlayerStore((player) => player.phase === 'paused');
 export const useIsCurrent = (id: string) => usePlayerStore((player) => currentTrack(player)?.id === id);
 export const useIsPlaying = (id: string) =>
   usePlayerStore((player) => player.phase !== 'paused' && currentTrack(player)?.id === id);

@@ -11,8 +11,8 @@ export type Remedy = { do: 'wait' } | { do: 'skip'; because: string } | { do: 'r
 
 async function takesOfSameSessions(bandId: string, queue: Track[]): Promise<Take[]> {
   const dates = [...new Set(queue.map((track) => track.sessionDate))];
-  const pages = await Promise.all(dates.map((date) => takesApi.sessions(bandId, { date })));
-  return pages.flatMap((page) => page.items).flatMap((session) => session.takes.filter(isReady));
+  const sessions = await Promise.all(dates.map((date) => takesApi.session(bandId, date)));
+  return sessions.flatMap((session) => session.takes.filter(isReady));
 }
 
 /** The player cannot say why a track is silent, so this asks the server about it. */

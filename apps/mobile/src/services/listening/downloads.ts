@@ -1,4 +1,5 @@
-import { safeFileName, takeFileName, type Day, type Take, type TakeSession } from '@roomtone/core';
+import { safeFileName, takeFileName, type Day, type Take } from '@roomtone/core';
+import { takesApi } from '@/api/takesApi';
 import { device } from '@/device/device';
 import type { Outgoing } from '@/device/files';
 import { useConnectionStore } from '@/stores/connectionStore';
@@ -45,7 +46,8 @@ async function handOverMp3(take: Take, handOver: HandOver): Promise<void> {
 export const downloadMp3 = (take: Take) => handOverMp3(take, save);
 export const shareMp3 = (take: Take) => handOverMp3(take, share);
 
-export function downloadZip(bandId: string, { date, takes }: TakeSession): Promise<void> {
+export async function downloadZip(bandId: string, date: Day): Promise<void> {
+  const { takes } = await takesApi.session(bandId, date);
   const name = zipDownloadName(bandId, date);
   const fileName = `${safeFileName(`${date} ${bandNameOf(bandId) ?? ''}`)}.zip`;
   return withDownload(`/bands/${bandId}/sessions/${date}/zip`, name, sizeOf(takes), () =>

@@ -58,10 +58,9 @@ async function keep(bandId: string, session: TakeSession): Promise<void> {
   void fill(key);
 }
 
-/** Starts keeping a whole session, whatever filter the list shows it through. */
+/** Resolves once the session is marked as kept; its files follow. */
 export async function keepSession(bandId: string, date: Day): Promise<void> {
-  const [session] = (await takesApi.sessions(bandId, { date })).items;
-  if (!session) throw new Error('That session has no takes any more');
+  const session = await takesApi.session(bandId, date);
   await requireRoom(sizeOf(session.takes));
   await keep(bandId, session);
 }

@@ -12,6 +12,7 @@ import {
 import { currentSpot, load, setPhase, showSpot, unload, workingDeck } from './engine';
 import { isReady } from './tracks';
 
+export const JUMP_SEC = 10;
 /** Past this, "previous" goes back to the start of the same take. */
 const RESTART_AFTER_SEC = 3;
 

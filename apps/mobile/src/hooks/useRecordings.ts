@@ -1,0 +1,48 @@
+import type { Day, Take, TakeSession } from '@roomtone/core';
+import { useMemo } from 'react';
+import type { TakeFilter } from '@/api/takesApi';
+import { useKeptStore } from '@/stores/keptStore';
+import { useSessions } from './useTakes';
+import { usePendingUploads, type PendingUpload } from './useUploads';
+
+export interface ShownSession extends TakeSession {
+  uploads: PendingUpload[];
+}
+
+const passes = ({ songId, starred }: TakeFilter, item: Partial<Pick<Take, 'songId' | 'starred'>>) =>
+  (!songId || item.songId === songId) && (!starred || item.starred);
+
+/** A later session replaces an earlier one of the same date. */
+function withUploads(sessions: TakeSession[], uploads: PendingUpload[]): ShownSession[] {
+  const byDate = new Map<Day, ShownSession>(
+    sessions.map((session) => [session.date, { ...session, uploads: [] }]),
+  );
+  const arrived = new Set(sessions.flatMap((session) => session.takes.map(({ id }) => id)));
+  for (const upload of uploads.filter(({ id }) => !arrived.has(id))) {
+    const date = upload.sessionDate;
+    const session = byDate.get(date) ?? { date, place: null, takes: [], uploads: [] };
+    byDate.set(date, { ...session, uploads: [...session.uploads, upload] });
+  }
+  return [...byDate.values()]
+    .filter((session) => session.takes.length || session.uploads.length)
+    .sort((a, b) => (a.date < b.date ? 1 : -1));
+}
+
+/** A band's sessions with this phone's unsent takes in them. Until the server answers, the kept ones stand in. */
+export function useRecordings(bandId: string, { songId, starred }: TakeFilter) {
+  const query = useSessions(bandId, { songId, starred });
+  const uploads = usePendingUploads(bandId);
+  const kept = useKeptStore((all) => (query.isSuccess ? undefined : all));
+  const loaded = query.data;
+
+  const sessions = useMemo(() => {
+    const wanted = (item: Take | PendingUpload) => passes({ songId, starred }, item);
+    const standIns = Object.values(kept ?? {})
+      .filter((session) => session.bandId === bandId)
+      .map((session) => ({ ...session, takes: session.takes.filter(wanted) }));
+    const shown = withUploads([...standIns, ...(loaded ?? [])], uploads.filter(wanted));
+    return loaded || shown.length ? shown : undefined;
+  }, [bandId, songId, starred, loaded, kept, uploads]);
+
+  return { query, sessions };
+}
