@@ -1,1 +1,5 @@
-export {};
+export * from './availability';
+export * from './polls';
+export * from './rehearsals';
+export * from './tally';
+export * from './time-slots';

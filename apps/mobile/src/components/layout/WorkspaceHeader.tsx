@@ -3,16 +3,27 @@ import type { Workspace } from '@roomtone/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FeedbackButton } from '@/components/account/FeedbackButton';
-import { Avatar, Icon, Text, Touchable } from '@/components/common';
+import { Avatar, Badge, Icon, labelWithBadge, Text, Touchable } from '@/components/common';
+import { useReceivedInvites } from '@/hooks/useInvites';
+import { useAllWaitingPolls } from '@/hooks/usePolls';
+import { useCurrentWorkspaces } from '@/hooks/useWorkspaces';
+
+/** What waits behind the chip: invites, and polls in bands that the tabs don’t show. */
+function useWaitingElsewhere(): number {
+  const { band } = useCurrentWorkspaces();
+  const { data: invites = [] } = useReceivedInvites();
+  return invites.length + useAllWaitingPolls().filter(({ bandId }) => bandId !== band?.id).length;
+}
 
 /** The header of a tab's first screen. `children` is one more icon button. */
 export function WorkspaceHeader({ workspace, children }: { workspace: Workspace; children?: ReactNode }) {
   const navigation = useNavigation();
+  const waiting = useWaitingElsewhere();
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 flex-row">
         <Touchable
-          aria-label={`${workspace.name}, open menu`}
+          aria-label={labelWithBadge(`${workspace.name}, open menu`, waiting)}
           onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
           className="min-h-11 shrink flex-row items-center gap-2 rounded-full bg-card pl-1.5 pr-3"
         >
@@ -20,6 +31,7 @@ export function WorkspaceHeader({ workspace, children }: { workspace: Workspace;
           <Text variant="strong" numberOfLines={1} className="shrink">
             {workspace.name}
           </Text>
+          <Badge count={waiting} />
           <Icon name="chevron-down" size={16} color="muted" />
         </Touchable>
       </View>
