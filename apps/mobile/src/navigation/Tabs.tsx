@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { DockHeight } from '@/components/layout';
 import { Dock } from '@/components/layout/Dock';
@@ -45,6 +46,12 @@ function tabItems({ state, navigation }: BottomTabBarProps): TabItem[] {
   });
 }
 
+function showsDock({ state }: BottomTabBarProps): boolean {
+  const tab = state.routes[state.index];
+  const inFront = tab && getFocusedRouteNameFromRoute(tab);
+  return !innerScreens.some(({ name, hidesDock }) => hidesDock && name === inFront);
+}
+
 export function Tabs() {
   const current = useCurrentWorkspaces();
   const [dockHeight, setDockHeight] = useState(88);
@@ -59,11 +66,13 @@ export function Tabs() {
         initialRouteName={opening?.routeName}
         backBehavior="initialRoute"
         screenOptions={{ headerShown: false }}
-        tabBar={(bar) => (
-          <Dock onHeight={setDockHeight}>
-            <TabBar tabs={tabItems(bar)} />
-          </Dock>
-        )}
+        tabBar={(bar) =>
+          showsDock(bar) && (
+            <Dock onHeight={setDockHeight}>
+              <TabBar tabs={tabItems(bar)} />
+            </Dock>
+          )
+        }
       >
         {shown.map((tab) => (
           <BottomTabs.Screen key={tab.routeName} name={tab.routeName} component={tab.TabStack} />

@@ -15,6 +15,8 @@ export interface ScreenEntry {
   cover?: 'side' | 'below';
   /** What it cannot be shown without, besides some band or venue having been picked. */
   needs?: 'band' | 'venue' | 'nothing';
+  /** For a screen inside a tab that has a bar of its own where the tab bar would be. */
+  hidesDock?: boolean;
   alwaysDark?: boolean;
 }
 

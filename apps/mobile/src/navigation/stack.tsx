@@ -1,6 +1,7 @@
 import type { ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { DockHeight } from '@/components/layout';
 import type { useCurrentWorkspaces } from '@/hooks/useWorkspaces';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { screens } from './routes';
@@ -29,12 +30,16 @@ const inTheDark = ({ children }: { children: ReactElement }) => (
   <ThemeScope scheme="dark">{children}</ThemeScope>
 );
 
-export const stackScreen = ({ name, component, cover, alwaysDark }: NamedScreen) => (
+const withoutDock = ({ children }: { children: ReactElement }) => (
+  <DockHeight value={0}>{children}</DockHeight>
+);
+
+export const stackScreen = ({ name, component, cover, alwaysDark, hidesDock }: NamedScreen) => (
   <Stack.Screen
     key={name}
     name={name}
     component={component as ComponentType}
-    layout={alwaysDark ? inTheDark : undefined}
+    layout={alwaysDark ? inTheDark : hidesDock ? withoutDock : undefined}
     options={{ animation: cover === 'below' ? 'slide_from_bottom' : 'default' }}
   />
 );

@@ -1,3 +1,4 @@
+export * from './cutting';
 export * from './naming';
 export * from './notes';
 export * from './sessions';

@@ -1,5 +1,10 @@
+import { SplitScreen } from '@/screens/app/rehearse/SplitScreen';
 import type { ScreenTable } from '../screenTable';
 
-export type SplittingRoutes = Record<never, never>;
+export type SplittingRoutes = {
+  Split: { takeId: string };
+};
 
-export const splittingScreens: ScreenTable<SplittingRoutes> = {};
+export const splittingScreens: ScreenTable<SplittingRoutes> = {
+  Split: { component: SplitScreen, path: 'split/:takeId', cover: 'side', needs: 'band' },
+};

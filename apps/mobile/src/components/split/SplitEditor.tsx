@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { countOf, formatClock } from '@roomtone/core';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Card, Hairline, Notice, SectionHeading, Text } from '@/components/common';
+import { Screen } from '@/components/layout';
+import { SongPickerSheet } from '@/components/songs/SongPickerSheet';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSheet } from '@/hooks/useSheet';
+import { useSongs } from '@/hooks/useSongs';
+import { useSaveSplit, type Splittable } from '@/hooks/useSplits';
+import { useBand } from '@/hooks/useWorkspaces';
+import { showToast } from '@/stores/toastStore';
+import { PartEditor } from './PartEditor';
+import { PartRow } from './PartRow';
+import { Timeline } from './Timeline';
+import { useAudition } from './useAudition';
+import { useParts } from './useParts';
+
+export function SplitEditor({ header, splittable }: { header: ReactNode; splittable: Splittable }) {
+  const { takeId, recording, heard } = splittable;
+  const navigation = useNavigation();
+  const band = useBand();
+  const { data: songs } = useSongs(band.id);
+  const saveSplit = useSaveSplit(band.id, takeId);
+  const audition = useAudition(recording.streamUrl);
+  const songPicker = useSheet();
+  const { parts, chosen, removedIds, ...draft } = useParts(splittable);
+  const [done, setDone] = useState(false);
+
+  useLeaveGuard(!done && !draft.isAsSaved && !draft.isAsSuggested);
+  useEffect(() => {
+    if (done) navigation.goBack();
+  }, [done, navigation]);
+  if (!chosen) return null;
+
+  async function save() {
+    await saveSplit({ parts, removedIds });
+    showToast(`Saved ${countOf(parts.length, 'take')}`);
+    setDone(true);
+  }
+
+  function goTo(atSec: number) {
+    const there = parts.find((part) => part.startSec <= atSec && atSec <= part.endSec);
+    if (there) draft.choose(there.id);
+    void audition.moveTo(atSec);
+  }
+
+  function cut(atSec: number) {
+    if (!draft.startAt(atSec))
+      showToast('First tap the waveform where the new part starts', { tone: 'neutral' });
+  }
+
+  const heardSongs = `Heard ${countOf(heard.length, 'song')} in this take.`;
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button label={`Save ${countOf(parts.length, 'take')}`} disabled={draft.isAsSaved} onPress={save} />
+      }
+    >
+      <Card className="gap-3 p-4">
+        <View className="-mb-1 flex-row justify-between">
+          <Text variant="label">{`Part ${parts.indexOf(chosen) + 1} of ${parts.length}`}</Text>
+          <Text variant="caption" color="muted">{`${formatClock(recording.durationSec)} recorded`}</Text>
+        </View>
+        <Timeline
+          recording={recording}
+          shown={{ startSec: 0, endSec: recording.durationSec }}
+          parts={parts}
+          chosen={chosen}
+          height={48}
+          audition={audition}
+          onTap={goTo}
+        />
+        <Hairline />
+        <PartEditor
+          recording={recording}
+          part={chosen}
+          audition={audition}
+          onMoveEdge={(edge, toSec) => draft.moveEdge(chosen.id, edge, toSec)}
+          onCut={cut}
+        />
+      </Card>
+      {draft.isAsSuggested && (
+        <Notice
+          tone="primary"
+          icon="sparkles-outline"
+          message={heardSongs}
+          action={{ label: 'Undo', onPress: draft.reset }}
+        />
+      )}
+      {draft.isAsSaved && heard.length > 0 && (
+        <Notice
+          tone="primary"
+          icon="sparkles-outline"
+          message={heardSongs}
+          action={{ label: heard.length > 1 ? 'Split' : 'Trim to it', onPress: draft.suggest }}
+        />
+      )}
+      <SectionHeading title="Parts" caption="The whole recording is kept, so you can change these later." />
+      <Card className="p-2">
+        {parts.map((part, index) => (
+          <PartRow
+            key={part.id}
+            part={part}
+            number={index + 1}
+            song={songs?.find((song) => song.id === part.songId)}
+            chosen={part === chosen}
+            onChoose={() => draft.choose(part.id)}
+            onPickSong={() => {
+              draft.choose(part.id);
+              songPicker.show();
+            }}
+            onRemove={parts.length > 1 ? () => draft.remove(part.id) : undefined}
+          />
+        ))}
+      </Card>
+      <SongPickerSheet
+        {...songPicker.props}
+        bandId={band.id}
+        chosenId={chosen.songId}
+        onPick={(song) => draft.setSong(chosen.id, song?.id ?? null)}
+      />
+    </Screen>
+  );
+}

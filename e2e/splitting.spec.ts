@@ -1,0 +1,46 @@
+import { addTake } from '../apps/server/test/support/audio';
+import { recordingOf } from '../dev/demo/recordings';
+import { pause, play } from '../dev/demo/synth';
+import { button, expect, sheet, test, text } from './support/test';
+
+test('a long recording opens split into its songs, and is saved with a dragged edge and its note', async ({
+  open,
+  world,
+}) => {
+  const vera = await world.person();
+  const band = await world.band(vera);
+  const song = await vera.post(`/bands/${band.id}/songs`, { title: 'Paper Maps' });
+  const tune = play({ bpm: 120, chords: 'D A Bm G' }, 30, 1);
+  const take = await addTake(vera, await recordingOf([pause(15, 1), tune, pause(20, 2), tune]), {
+    bandId: band.id,
+  });
+  await vera.post(`/takes/${take.id}/notes`, { atSec: 80, text: 'Keep this' });
+
+  const page = await open(`/split/${take.id}`, { as: vera, in: band });
+  await expect(text(page, 'Heard 2 songs in this take.')).toBeVisible();
+  await button(page, 'Pick the song of part 2').click();
+  await sheet(page)
+    .getByRole('radio', { name: /Paper Maps/ })
+    .click();
+
+  await button(page, 'Hear the start').click();
+  await button(page, 'Pause').click();
+  const start = page.getByRole('slider', { name: 'Start' });
+  const suggested = Number(await start.getAttribute('aria-valuenow'));
+  expect(Math.abs(suggested - 65)).toBeLessThan(5);
+  const { x, y } = await start.boundingBox();
+  await page.mouse.move(x + 22, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 62, y + 40, { steps: 4 });
+  await page.mouse.up();
+  const dragged = Number(await start.getAttribute('aria-valuenow'));
+  expect(dragged).toBeGreaterThan(suggested + 2);
+
+  await button(page, 'Save 2 takes').click();
+  await expect(text(page, /1 note/)).toBeVisible();
+  const [, second] = (await vera.get(`/takes/${take.id}/recording`)).takes;
+  expect([second.songId, Math.round(second.startSec)]).toEqual([song.id, dragged]);
+  expect(await vera.get(`/takes/${second.id}/notes`)).toMatchObject([
+    { atSec: expect.closeTo(80 - second.startSec) },
+  ]);
+});
