@@ -1,9 +1,14 @@
 import { fullAddressOf, type Coordinates, type Listing } from '@roomtone/core';
+import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
+import type { MapPin } from '@/device/map';
+import { showToast } from '@/stores/toastStore';
+
+type Accuracy = 'Low' | 'High';
 
 /** Where the phone is, or null if the person does not allow the app to know. */
-export async function locate(accuracy: 'Low' | 'High'): Promise<Coordinates | null> {
+export async function locate(accuracy: Accuracy): Promise<Coordinates | null> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return null;
   try {
@@ -16,13 +21,34 @@ export async function locate(accuracy: 'Low' | 'High'): Promise<Coordinates | nu
   }
 }
 
-export type Place = Pick<Listing, 'id' | 'name' | 'address' | 'city' | 'lat' | 'lng'>;
+/** For a button: where location is refused, it points to the phone's settings. */
+export async function locateOnRequest(
+  accuracy: Accuracy,
+  onLocated: (here: Coordinates) => void,
+): Promise<void> {
+  const here = await locate(accuracy);
+  if (here) return onLocated(here);
+  showToast('Location is turned off for Roomtone', {
+    tone: 'neutral',
+    action: { label: 'Settings', onPress: openSettings },
+  });
+}
 
-/** Shows a place in the phone's maps app, by its address where it has one: a pin may be only roughly placed. */
-export function openInMaps(place: Place): Promise<unknown> {
-  const pinOrName = place.lat === null ? `${place.name}, ${place.city}` : `${place.lat},${place.lng}`;
-  const query = encodeURIComponent(place.address ? fullAddressOf(place) : pinOrName);
+type Place = Pick<Listing, 'id' | 'name' | 'address' | 'city' | 'lat' | 'lng'>;
+
+/** A place without coordinates has no pin. */
+export const pinsOf = (places: Place[]): MapPin[] =>
+  places.flatMap(({ id, name, lat, lng }) => (lat === null || lng === null ? [] : { id, name, lat, lng }));
+
+export function searchInMaps(text: string): Promise<unknown> {
+  const query = encodeURIComponent(text);
   return Linking.openURL(
     Platform.OS === 'android' ? `geo:0,0?q=${query}` : `https://maps.apple.com/?q=${query}`,
   );
+}
+
+/** Goes by the address where there is one, as a pin may be only roughly placed. */
+export function openInMaps(place: Place): Promise<unknown> {
+  const pinOrName = place.lat === null ? `${place.name}, ${place.city}` : `${place.lat},${place.lng}`;
+  return searchInMaps(place.address ? fullAddressOf(place) : pinOrName);
 }

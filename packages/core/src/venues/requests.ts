@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import type { Day } from '../common/dates';
 import { daySchema, emailSchema, idSchema, longText, requiredLine } from '../common/fields';
+import { formatDay } from '../common/format';
 import { pageQuerySchema } from '../common/paging';
 import { calendarShowSchema } from './calendar';
 import { isWebAddress, withScheme } from './web-address';
@@ -7,6 +9,9 @@ import { isWebAddress, withScheme } from './web-address';
 export const MOST_REQUEST_DATES = 5;
 export const TOO_MANY_REQUEST_DATES = `Pick at most ${MOST_REQUEST_DATES} dates`;
 const MOST_LINKS = 5;
+
+export const whyNotAskAgain = (day: Day, waiting: Day[]) =>
+  waiting.includes(day) ? `Your band has asked for ${formatDay(day, 'brief')} already` : undefined;
 
 const datesSchema = z
   .array(daySchema, 'Pick at least one date')

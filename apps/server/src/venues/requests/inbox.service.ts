@@ -117,7 +117,7 @@ export class InboxService {
   private async tellAct({ bandId, actEmail }: RequestRow, reviewer: User, letter: Letter): Promise<void> {
     if (actEmail) await this.mail.queue(actEmail, { ...letter, replyTo: reviewer.email });
     if (!bandId) return;
-    const url = this.mail.linkToApp(`gigs?workspace=${bandId}`);
-    await this.mail.notify(bandId, { ...letter, action: { label: 'Open Gigs', url } });
+    const url = this.mail.linkToApp(`gigs?section=requests&workspace=${bandId}`);
+    await this.mail.notify(bandId, { ...letter, action: { label: 'See the request', url } });
   }
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ConflictException, Injectable } from '@nestjs/common';
 import {
-  formatDay,
+  whyNotAskAgain,
   whyNotBookable,
   type GuestRequest,
   type NewBookingRequest,
@@ -51,9 +51,8 @@ export class RequestsService {
     return this.db.transaction(async () => {
       const venue = requireListed(await this.venues.lock(request.venueId));
       const waiting = (await this.requests.pendingLike(request)).flatMap((earlier) => earlier.dates);
-      const repeated = request.dates.find((day) => waiting.includes(day));
-      if (repeated)
-        throw invalidField('dates', `Your band has asked for ${formatDay(repeated, 'brief')} already`);
+      const repeat = request.dates.map((day) => whyNotAskAgain(day, waiting)).find(Boolean);
+      if (repeat) throw invalidField('dates', repeat);
       return this.deliver(venue, request);
     });
   }
