@@ -1,4 +1,5 @@
 import { AccountScreen } from '@/screens/app/account/AccountScreen';
+import { OfflineStorageScreen } from '@/screens/app/account/OfflineStorageScreen';
 import { MembersScreen } from '@/screens/app/workspaces/MembersScreen';
 import { WorkspacesScreen } from '@/screens/app/workspaces/WorkspacesScreen';
 import type { ScreenTable } from '../screenTable';
@@ -7,6 +8,7 @@ export type AccountRoutes = {
   Workspaces: undefined;
   Members: { workspaceId: string };
   Account: undefined;
+  OfflineStorage: undefined;
 };
 
 export const accountScreens: ScreenTable<AccountRoutes> = {
@@ -14,4 +16,10 @@ export const accountScreens: ScreenTable<AccountRoutes> = {
   Workspaces: { component: WorkspacesScreen, path: 'workspaces', cover: 'side', needs: 'nothing' },
   Members: { component: MembersScreen, path: 'members/:workspaceId', cover: 'side' },
   Account: { component: AccountScreen, path: 'account', cover: 'side', needs: 'nothing' },
+  OfflineStorage: {
+    component: OfflineStorageScreen,
+    path: 'offline-storage',
+    cover: 'side',
+    needs: 'nothing',
+  },
 };

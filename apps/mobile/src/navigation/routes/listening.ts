@@ -1,3 +1,4 @@
+import { useWaitingPolls } from '@/hooks/usePolls';
 import { PlayerScreen } from '@/screens/app/rehearse/PlayerScreen';
 import { RehearseScreen, type RehearseSection } from '@/screens/app/rehearse/RehearseScreen';
 import type { ScreenTable } from '../screenTable';
@@ -8,6 +9,6 @@ export type ListeningRoutes = {
 };
 
 export const listeningScreens: ScreenTable<ListeningRoutes> = {
-  Rehearse: { component: RehearseScreen, tab: 'Rehearse', needs: 'band' },
+  Rehearse: { component: RehearseScreen, tab: 'Rehearse', needs: 'band', useBadge: useWaitingPolls },
   Player: { component: PlayerScreen, path: 'player', cover: 'below', needs: 'band' },
 };

@@ -7,6 +7,7 @@ import { BackHeader, Screen } from '@/components/layout';
 import { ProfileHero } from '@/components/workspaces/ProfileHero';
 import { useMe } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
+import type { ScreenProps } from '@/navigation/routes';
 import { signOut } from '@/services/account/session';
 import { confirm } from '@/stores/confirmStore';
 
@@ -16,7 +17,7 @@ async function signOutEverywhere() {
     await signOut({ everywhere: true });
 }
 
-export function AccountScreen() {
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const me = useMe();
   const naming = useSheet();
   const deletion = useSheet();
@@ -31,6 +32,13 @@ export function AccountScreen() {
       <ThemePicker />
       <RowCard>
         <NoticesRow />
+        <Row
+          icon="cloud-download-outline"
+          title="Offline storage"
+          caption="Takes and charts on this phone"
+          chevron
+          onPress={() => navigation.navigate('OfflineStorage')}
+        />
       </RowCard>
       <RowCard>
         <Row icon="log-out-outline" title="Sign out" onPress={signOut} />

@@ -4,6 +4,7 @@ import { BackHeader, Screen } from '@/components/layout';
 import { Lineup } from '@/components/rehearsals/Lineup';
 import { RehearsalActions } from '@/components/rehearsals/RehearsalActions';
 import { RehearsalHero } from '@/components/rehearsals/RehearsalHero';
+import { RehearsalTakes } from '@/components/rehearsals/RehearsalTakes';
 import { useRehearsal } from '@/hooks/useRehearsals';
 import { useBand } from '@/hooks/useWorkspaces';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,8 +19,16 @@ export function RehearsalScreen({ route }: ScreenProps<'Rehearsal'>) {
         {(rehearsal) => (
           <>
             <RehearsalHero rehearsal={rehearsal} />
-            {!hasPassed(rehearsal.startsAt, new Date()) && <Lineup rehearsal={rehearsal} />}
-            {isManagerOf(band) && !rehearsal.cancelledAt && <RehearsalActions rehearsal={rehearsal} />}
+            {!rehearsal.cancelledAt && (
+              <>
+                {hasPassed(rehearsal.startsAt, new Date()) ? (
+                  <RehearsalTakes rehearsal={rehearsal} />
+                ) : (
+                  <Lineup rehearsal={rehearsal} />
+                )}
+                {isManagerOf(band) && <RehearsalActions rehearsal={rehearsal} />}
+              </>
+            )}
           </>
         )}
       </Loaded>

@@ -1,8 +1,11 @@
 import { SectionHeading, Segments } from '@/components/common';
 import { Page, Screen, WorkspaceHeader } from '@/components/layout';
 import { RecordHero } from '@/components/recorder/RecordHero';
+import { PollsSection } from '@/components/rehearsals/PollsSection';
+import { ScheduleSection } from '@/components/rehearsals/ScheduleSection';
 import { RecordingsList } from '@/components/takes/RecordingsList';
 import { RecoveredTakes } from '@/components/uploads/RecoveredTakes';
+import { useWaitingPolls } from '@/hooks/usePolls';
 import { useBand } from '@/hooks/useWorkspaces';
 import type { ScreenProps } from '@/navigation/routes';
 import { ACCOUNT, refresh } from '@/services/queryClient';
@@ -15,7 +18,7 @@ export function RehearseScreen({ route, navigation }: ScreenProps<'Rehearse'>) {
   const sections = [
     { value: 'recordings', label: 'Recordings' },
     { value: 'schedule', label: 'Schedule' },
-    { value: 'polls', label: 'Polls' },
+    { value: 'polls', label: 'Polls', badge: useWaitingPolls() },
   ] as const;
 
   const header = <WorkspaceHeader workspace={band} />;
@@ -39,6 +42,7 @@ export function RehearseScreen({ route, navigation }: ScreenProps<'Rehearse'>) {
   ) : (
     <Screen header={header} onRefresh={() => refresh([band.id], [ACCOUNT])}>
       {top}
+      {section === 'polls' ? <PollsSection /> : <ScheduleSection />}
     </Screen>
   );
 }
