@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, requiredLine } from '../common/fields';
+import { setSummarySchema } from '../sets/set-list';
 import { advanceSchema } from './advance';
 
 export const MAX_ACTS = 30;
@@ -18,12 +19,7 @@ export const billedActSchema = z.object({
 });
 export type BilledAct = z.infer<typeof billedActSchema>;
 
-export const attachedSetSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  songCount: z.number(),
-  durationSec: z.number(),
-});
+const attachedSetSchema = setSummarySchema.omit({ bandId: true, updatedAt: true });
 export type AttachedSet = z.infer<typeof attachedSetSchema>;
 
 /** An act as one person sees it on the gig page. */

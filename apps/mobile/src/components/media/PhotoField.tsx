@@ -1,16 +1,16 @@
 import type { Picture } from '@roomtone/core';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, FieldFrame, Icon, Text, Touchable, type FieldFrameProps } from '@/components/common';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePictureUploads } from '@/hooks/usePictureUploads';
 import { PictureUploads } from './PictureUploads';
+import { WidePicture } from './WidePicture';
 
 interface PhotoFieldProps extends FieldFrameProps {
   /** The band or venue whose picture it is. */
   workspaceId: string;
   value: Picture | null;
   onChange: (picture: Picture | null) => unknown;
-  /** Shows all of it, as a diagram needs, instead of filling the frame. */
   uncropped?: boolean;
 }
 
@@ -28,13 +28,7 @@ export function PhotoField({ workspaceId, value, onChange, uncropped, ...frame }
         <PictureUploads {...sending} />
       ) : value ? (
         <View className="gap-3">
-          <Image
-            source={{ uri: value.url }}
-            accessibilityLabel={frame.label}
-            resizeMode={uncropped ? 'contain' : 'cover'}
-            className={`w-full rounded-card ${uncropped ? 'bg-white' : 'bg-tint'}`}
-            style={{ aspectRatio: uncropped ? 4 / 3 : 16 / 9 }}
-          />
+          <WidePicture picture={value} label={frame.label} uncropped={uncropped} />
           <View className="flex-row gap-3">
             <Button
               kind="soft"

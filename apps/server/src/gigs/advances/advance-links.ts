@@ -1,4 +1,5 @@
 import { GoneException, Injectable } from '@nestjs/common';
+import { NO_LONGER_SHARED } from '@roomtone/core';
 import { Signer, type SignedQuery } from '../../common/signer';
 import { randomToken } from '../../common/tokens';
 import { Settings } from '../../settings';
@@ -40,7 +41,7 @@ export class AdvanceLinks {
 
   async gigBehind(token: string): Promise<string> {
     const gig = await this.gigs.findShared(token);
-    if (!gig) throw new GoneException('No longer shared');
+    if (!gig) throw new GoneException(NO_LONGER_SHARED);
     return gig.id;
   }
 }

@@ -44,6 +44,13 @@ export class AdvancesController {
     return this.sender.send(actId, me, delivery);
   }
 
+  @Put('photos/:pictureId')
+  @Member(ACT)
+  @ReturnsNothing()
+  addPhoto(@Id() actId: string, @Id('pictureId') pictureId: string, @MyWorkspace() writer: Workspace) {
+    return this.advances.addPhoto(actId, writer.id, pictureId);
+  }
+
   @Post('guests')
   @Member(ACT)
   @Returns(guestSchema, 201)

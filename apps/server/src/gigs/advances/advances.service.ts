@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { ConflictException, Injectable } from '@nestjs/common';
 import {
   advancePartSchema,
+  MAX_ADVANCE_PHOTOS,
   MAX_GUESTS,
   type Advance,
   type AdvanceChanges,
@@ -38,6 +39,16 @@ export class AdvancesService {
     for (const id of [...(changes.photoIds ?? []), changes.stagePlotId])
       if (id) await this.access.requireIn(writerId, PICTURE, id);
     await this.edit(actId, () => this.advances.update(actId, changes));
+  }
+
+  async addPhoto(actId: string, writerId: string, pictureId: string): Promise<void> {
+    await this.access.requireIn(writerId, PICTURE, pictureId);
+    await this.edit(actId, (current) => {
+      const photoIds = [...new Set([...contentOf(current).photos, pictureId])];
+      if (photoIds.length > MAX_ADVANCE_PHOTOS)
+        throw new ConflictException(`An advance holds at most ${MAX_ADVANCE_PHOTOS} photos`);
+      return this.advances.update(actId, { photoIds });
+    });
   }
 
   addGuest(actId: string, guest: GuestFields) {

@@ -1,23 +1,27 @@
 import { Injectable } from '@nestjs/common';
-import type { AttachedSet } from '@roomtone/core';
+import { totalsOfSet, type AttachedSet } from '@roomtone/core';
 import { Database, sql } from '../../database/database';
+
+interface SetRow {
+  actId: string;
+  id: string;
+  name: string;
+  items: Parameters<typeof totalsOfSet>[0];
+}
 
 @Injectable()
 export class GigSetsRepository {
   constructor(private readonly db: Database) {}
 
-  ofGig(gigId: string) {
-    return this.db.many<AttachedSet & { actId: string }>(sql`
-      SELECT act_id, set_lists.id, set_lists.name, song_count, duration_sec
-      FROM gig_acts
-      JOIN gig_set_lists ON act_id = gig_acts.id
-      JOIN set_lists ON set_lists.id = set_list_id,
-      LATERAL (
-        SELECT count(*) AS song_count, coalesce(sum(songs.duration_sec), 0) AS duration_sec
-        FROM set_items JOIN songs ON songs.id = song_id
-        WHERE set_items.set_list_id = set_lists.id AND section = 'main'
-      ) AS main
+  async ofGig(gigId: string): Promise<(AttachedSet & { actId: string })[]> {
+    const rows = await this.db.many<SetRow>(sql`
+      SELECT act_id, set_lists.id, set_lists.name, ARRAY(
+        SELECT json_build_object('section', section, 'durationSec', duration_sec)
+        FROM set_items JOIN songs ON songs.id = song_id WHERE set_items.set_list_id = set_lists.id
+      ) AS items
+      FROM gig_acts JOIN gig_set_lists ON act_id = gig_acts.id JOIN set_lists ON set_lists.id = set_list_id
       WHERE gig_acts.gig_id = ${gigId} ORDER BY attached_at`);
+    return rows.map(({ items, ...set }) => ({ ...set, ...totalsOfSet(items) }));
   }
 
   attach(actId: string, setListId: string) {

@@ -1,0 +1,15 @@
+import type { Gig } from '@roomtone/core';
+import { useWorkspace } from '@/hooks/useWorkspaces';
+import { ActAdvance } from './ActAdvance';
+import { AdvanceRoster } from './AdvanceRoster';
+
+/** A band works on its own advance here, and a venue follows those of all its acts. */
+export function AdvanceSection({ gig }: { gig: Gig }) {
+  const workspace = useWorkspace();
+  const act = gig.bill.find(({ bandId }) => bandId === workspace.id);
+  return (
+    <>
+      {act?.advance ? <ActAdvance gig={gig} act={act} advance={act.advance} /> : <AdvanceRoster gig={gig} />}
+    </>
+  );
+}

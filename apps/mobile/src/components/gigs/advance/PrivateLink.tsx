@@ -1,0 +1,41 @@
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import { View } from 'react-native';
+import { Button, Card, IconButton, Row } from '@/components/common';
+import { useRevokeGigLink } from '@/hooks/useGigs';
+import { confirm } from '@/stores/confirmStore';
+import { showToast } from '@/stores/toastStore';
+
+const REVOKE = {
+  title: 'Revoke this link?',
+  message: 'It stops working for everyone who has it. Sending again makes a new link.',
+  action: 'Revoke link',
+  destructive: true,
+};
+
+export function PrivateLink({ gigId, url }: { gigId: string; url: string }) {
+  const revoke = useRevokeGigLink(gigId);
+  const copy = () => setStringAsync(url).then(() => showToast('Link copied'));
+  return (
+    <Card className="gap-1 px-4 pb-4 pt-1">
+      <Row
+        icon="link-outline"
+        title="Private link"
+        caption="Anyone with it can read this advance."
+        action={
+          <IconButton
+            icon="open-outline"
+            label="Open link"
+            ground="none"
+            className="-mr-3"
+            onPress={() => openURL(url)}
+          />
+        }
+      />
+      <View className="flex-row gap-3">
+        <Button kind="soft" icon="copy-outline" label="Copy link" className="flex-1" onPress={copy} />
+        <Button kind="danger" label="Revoke" onPress={async () => (await confirm(REVOKE)) && revoke()} />
+      </View>
+    </Card>
+  );
+}
