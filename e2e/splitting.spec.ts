@@ -18,7 +18,8 @@ test('a long recording opens split into its songs, and is saved with a dragged e
 
   const page = await open(`/split/${take.id}`, { as: vera, in: band });
   await expect(text(page, 'Heard 2 songs in this take.')).toBeVisible();
-  await button(page, 'Pick the song of part 2').click();
+  await button(page, 'Next part').click();
+  await button(page, 'Pick this part’s song').click();
   await sheet(page)
     .getByRole('radio', { name: /Paper Maps/ })
     .click();

@@ -21,8 +21,7 @@ export const useWorkspaces = () =>
   useQuery({ ...workspacesQuery, enabled: useAccountStore((account) => Boolean(account.session)) });
 
 /** Works out what `CurrentWorkspaces` provides, so that screens and their navigator change in one render. */
-export function usePickedWorkspaces(): Current {
-  const { data: all } = useWorkspaces();
+export function usePickedWorkspaces(all: Workspace[] | undefined): Current {
   const picked = useWorkspaceStore((store) => store.picked);
   return useMemo(() => {
     const recent = picked.flatMap((id) => all?.find((workspace) => workspace.id === id) ?? []);

@@ -1,7 +1,7 @@
 import { PortalHost } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { ErrorNote, Loaded } from '@/components/common';
+import { ErrorNote, Loaded, type Loadable } from '@/components/common';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { Interlude } from '@/components/layout/Interlude';
@@ -24,10 +24,9 @@ import { Home } from './Home';
 import { links, receiveLaunchLink } from './links';
 import { canShow, coveringScreens, Stack, stackScreen } from './stack';
 
-function RootStack() {
+function RootStack({ workspaces }: { workspaces: Loadable<unknown> }) {
   const user = useAccountStore((account) => account.session?.user);
   const launchError = useAccountStore((account) => account.launchError);
-  const workspaces = useWorkspaces();
   const current = useCurrentWorkspaces();
   useFreshProfile();
 
@@ -67,7 +66,8 @@ export function AppNavigation() {
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background, primary } }),
     [dark, background, primary],
   );
-  const current = usePickedWorkspaces();
+  const workspaces = useWorkspaces();
+  const current = usePickedWorkspaces(workspaces.data);
   const [linkReceived, setLinkReceived] = useState(false);
   useEffect(() => void receiveLaunchLink().finally(() => setLinkReceived(true)), []);
 
@@ -81,7 +81,7 @@ export function AppNavigation() {
         onStateChange={onNavigate}
       >
         <CrashBoundary>
-          <RootStack />
+          <RootStack workspaces={workspaces} />
           <PortalHost name="root" />
         </CrashBoundary>
         <RecorderHost />

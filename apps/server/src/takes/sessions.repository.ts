@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Day, SessionQuery } from '@roomtone/core';
 import { Database, join, sql } from '../database/database';
+import { isOnAt } from '../rehearsals/is-on-at';
 import { selectTakes, type TakeRow } from './take-rows';
 
 type Filter = Pick<SessionQuery, 'songId' | 'starred' | 'date'>;
@@ -44,12 +45,10 @@ export class SessionsRepository {
     return this.db.maybe<Rehearsal>(sql`SELECT id, starts_at FROM rehearsals WHERE id = ${id}`);
   }
 
-  /** The rehearsal going on at a moment. Bands start early and run late, so half an hour either side counts. */
   rehearsalAt(bandId: string, moment: Date) {
     return this.db.maybe<Rehearsal>(sql`
       SELECT id, starts_at FROM rehearsals, CAST(${moment} AS timestamptz) AS moment
-      WHERE band_id = ${bandId} AND cancelled_at IS NULL
-        AND starts_at <= moment + interval '30 minutes' AND ends_at >= moment - interval '30 minutes'
+      WHERE band_id = ${bandId} AND ${isOnAt(sql`moment`)}
       ORDER BY moment BETWEEN starts_at AND ends_at DESC, starts_at DESC LIMIT 1`);
   }
 }

@@ -35,9 +35,9 @@ async function postOffice() {
 }
 
 /** The production build with its own database, media folder and SMTP server, for the length of one test. */
-export async function deploy(name: string) {
+export async function deploy(name: string, entry?: string) {
   const [file, database, smtp, folder] = await Promise.all([
-    bundleServer(name),
+    bundleServer(name, entry),
     createTemporaryDatabase(),
     postOffice(),
     mkdtemp(join(tmpdir(), 'roomtone-')),

@@ -1,8 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { countOf, formatClock } from '@roomtone/core';
+import { countOf, formatClock, joinDetails, type SplitPart } from '@roomtone/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Hairline, Notice, SectionHeading, Text } from '@/components/common';
+import {
+  Button,
+  Card,
+  Hairline,
+  IconButton,
+  Notice,
+  SectionHeading,
+  Text,
+  Touchable,
+} from '@/components/common';
 import { Screen } from '@/components/layout';
 import { SongPickerSheet } from '@/components/songs/SongPickerSheet';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -51,6 +60,9 @@ export function SplitEditor({ header, splittable }: { header: ReactNode; splitta
       showToast('First tap the waveform where the new part starts', { tone: 'neutral' });
   }
 
+  const songOf = (part: SplitPart) => songs?.find((song) => song.id === part.songId);
+  const place = parts.indexOf(chosen);
+  const [previous, next] = [parts[place - 1], parts[place + 1]];
   const heardSongs = `Heard ${countOf(heard.length, 'song')} in this take.`;
   return (
     <Screen
@@ -60,9 +72,36 @@ export function SplitEditor({ header, splittable }: { header: ReactNode; splitta
       }
     >
       <Card className="gap-3 p-4">
-        <View className="-mb-1 flex-row justify-between">
-          <Text variant="label">{`Part ${parts.indexOf(chosen) + 1} of ${parts.length}`}</Text>
-          <Text variant="caption" color="muted">{`${formatClock(recording.durationSec)} recorded`}</Text>
+        <View className="-mx-3 -my-2 flex-row items-center">
+          <IconButton
+            icon="chevron-back"
+            label="Previous part"
+            ground="none"
+            disabled={!previous}
+            onPress={() => previous && draft.choose(previous.id)}
+          />
+          <Touchable
+            aria-label="Pick this part’s song"
+            onPress={songPicker.show}
+            className="min-h-11 flex-1 items-center justify-center"
+          >
+            <Text variant="strong" color="primary" numberOfLines={1} className="max-w-full">
+              {songOf(chosen)?.title ?? 'Pick its song'}
+            </Text>
+            <Text variant="caption" color="muted">
+              {joinDetails(
+                `Part ${place + 1} of ${parts.length}`,
+                formatClock(chosen.endSec - chosen.startSec),
+              )}
+            </Text>
+          </Touchable>
+          <IconButton
+            icon="chevron-forward"
+            label="Next part"
+            ground="none"
+            disabled={!next}
+            onPress={() => next && draft.choose(next.id)}
+          />
         </View>
         <Timeline
           recording={recording}
@@ -98,14 +137,14 @@ export function SplitEditor({ header, splittable }: { header: ReactNode; splitta
           action={{ label: heard.length > 1 ? 'Split' : 'Trim to it', onPress: draft.suggest }}
         />
       )}
-      <SectionHeading title="Parts" caption="The whole recording is kept, so you can change these later." />
+      <SectionHeading title="Parts" caption="The whole recording is always kept." />
       <Card className="p-2">
         {parts.map((part, index) => (
           <PartRow
             key={part.id}
             part={part}
             number={index + 1}
-            song={songs?.find((song) => song.id === part.songId)}
+            song={songOf(part)}
             chosen={part === chosen}
             onChoose={() => draft.choose(part.id)}
             onPickSong={() => {
