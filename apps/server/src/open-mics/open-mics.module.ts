@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
+import { OpenMicsController } from './open-mics.controller';
+import { OpenMicsRepository } from './open-mics.repository';
+import { OpenMicsService } from './open-mics.service';
+import { SignupPages } from './signup-pages';
+import { SignupPagesController } from './signup-pages.controller';
+import { SignupsController } from './signups.controller';
+import { SignupsRepository } from './signups.repository';
+import { SignupsService } from './signups.service';
 
-@Module({})
+@Module({
+  controllers: [OpenMicsController, SignupsController, SignupPagesController],
+  providers: [OpenMicsService, OpenMicsRepository, SignupsService, SignupsRepository, SignupPages],
+})
 export class OpenMicsModule {}

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addTake, makeAudio, tone } from '../support/audio';
 import { useServer } from '../support/test-server';
 
 const server = useServer();
@@ -47,4 +48,21 @@ test('the list is paged by title, whatever its case or accents, and holds no cha
   }
   expect(listed.map((song) => song.title)).toEqual(titles);
   expect(listed[0]).not.toHaveProperty('body');
+});
+
+test('an edit detects the key anew and leaves the band’s own choice alone', async () => {
+  const { vera, songs } = await newBand();
+  const song = await vera.post(songs, { title: 'Turn', body: '[G]a [C]b [G]c', keyOverride: 'B♭' });
+  const { saved } = await vera.put(`${songs}/${song.id}`, { ...song, body: '[F#m]a [C#7]b [F#m]c' });
+  expect(saved).toMatchObject({ id: song.id, detectedKey: 'F#m', keyOverride: 'Bb' });
+});
+
+test('deleting a song keeps its recordings', async () => {
+  const { vera, band, songs } = await newBand();
+  const song = await vera.post(songs, { title: 'Gone' });
+  const take = await addTake(vera, await makeAudio('a.m4a', tone(1)), { bandId: band.id, songId: song.id });
+  expect(take.songId).toBe(song.id);
+  await vera.delete(`/songs/${song.id}`);
+  expect((await vera.send('GET', `/songs/${song.id}`)).status).toBe(404);
+  expect(await vera.get(`/takes/${take.id}`)).toMatchObject({ songId: null, status: 'ready' });
 });

@@ -1,1 +1,3 @@
-export {};
+export * from './open-mic';
+export * from './schedule';
+export * from './signup';

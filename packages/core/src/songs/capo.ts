@@ -7,14 +7,17 @@ export const HIGHEST_CAPO = 11;
 const OPEN_KEYS = ['C', 'A', 'G', 'E', 'D', 'Am', 'Em', 'Dm'];
 const HIGHEST_SUGGESTED = 7;
 
-/** The key whose chord shapes sound as `key` with a capo at `fret`. */
-export const shapesKey = (key: string, fret: number) => transposeKey(key, -fret);
-
 /** The fret for a transposed song: the one that keeps its written shapes, or else the lowest with open ones. */
-export function suggestCapo(writtenKey: string, steps: number): number {
+function suggestCapo(written: string, steps: number): number {
   const up = toPitch(steps);
-  if (up === 0 || (up <= HIGHEST_SUGGESTED && OPEN_KEYS.includes(writtenKey))) return up;
+  if (up === 0 || (up <= HIGHEST_SUGGESTED && OPEN_KEYS.includes(written))) return up;
   let fret = 0;
-  while (!OPEN_KEYS.includes(transposeKey(writtenKey, steps - fret))) fret++;
+  while (!OPEN_KEYS.includes(transposeKey(written, steps - fret))) fret++;
   return fret;
+}
+
+/** The key that a transposed song sounds in, its capo (suggested unless given), and the key of the shapes to play. */
+export function fingeringOf(written: string, { steps, capo }: { steps: number; capo: number | null }) {
+  const fret = capo ?? suggestCapo(written, steps);
+  return { key: transposeKey(written, steps), capo: fret, shapes: transposeKey(written, steps - fret) };
 }

@@ -1,11 +1,25 @@
-import { songKey } from '@roomtone/core';
-import { Loaded, Sheet } from '@/components/common';
+import { EmptyNote, Loaded, Sheet } from '@/components/common';
+import { useChartSettings } from '@/hooks/useChartSettings';
 import { useSong } from '@/hooks/useSongs';
-import { Chart } from './Chart';
+import { PersonalChart } from './viewer/PersonalChart';
 
 function SheetChart({ bandId, songId }: { bandId: string; songId: string }) {
-  const song = useSong(bandId, songId);
-  return <Loaded query={song}>{(loaded) => <Chart body={loaded.body} songKey={songKey(loaded)} />}</Loaded>;
+  const controls = useChartSettings(bandId, songId);
+  return (
+    <Loaded query={useSong(bandId, songId)}>
+      {(song) =>
+        song.body ? (
+          <PersonalChart song={song} {...controls} />
+        ) : (
+          <EmptyNote
+            icon="document-text-outline"
+            title="No chart yet"
+            message="Add this song’s words and chords under Songs."
+          />
+        )
+      }
+    </Loaded>
+  );
 }
 
 interface ChartSheetProps {

@@ -1,7 +1,9 @@
 import { headingOf } from '../marks';
 import { readDetail, type SongDetails } from './details';
 
-const DIRECTIVE = /\{ ?(?:meta[: ] ?)?([a-z_]+)(?:[: ]([^{}]*))?\}/gi;
+/** Without a colon only ChordPro's own names count, so that other words in braces stay lyrics. */
+const NAME = '\\w+(?= ?:)|[a-z]+_\\w+|[se]o[cvbtg]|chorus|title|artist|key|tempo|capo|comment|define|colb|np';
+const DIRECTIVE = new RegExp(`\\{ ?(?:meta[: ] ?)?(${NAME})(?:[: ]([^{}]*))?\\}`, 'gi');
 
 const SHORT_NAMES = new Map(
   Object.entries({
