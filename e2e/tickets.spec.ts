@@ -120,7 +120,7 @@ test('staff refund one order, work the door, and then cancel the show', async ({
   await expect(text(app, 'Already checked in')).toBeVisible();
 
   await app.goto(`/gigs/gig/${gig.id}`);
-  await button(app, /^More/).click();
+  await button(app, 'Gig options').click();
   await button(app, /^Cancel gig/).click();
   await expect(text(app, /\$21\.42 is refunded for 2 tickets in 1 order/)).toBeVisible();
   await button(sheet(app), 'Cancel gig').click();

@@ -49,23 +49,12 @@
 .poster .support {
   font: 700 1.0625rem var(--heading);
 }
-.tags {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-  margin-top: 8px;
-}
-.tags .pill {
-  max-width: 100%;
-  border-radius: 14px;
-}
 .pill.price {
+  justify-self: start;
+  margin-top: 8px;
+  padding: 6px 14px;
   background: #fff;
   color: #370382;
-}
-.pill.glass {
-  background: rgb(255 255 255 / 16%);
-  color: #fff;
 }
 
 .resume {
@@ -91,6 +80,11 @@
 
 #tickets {
   scroll-margin-top: 80px;
+}
+#tickets select {
+  appearance: none;
+  background: var(--card) right 14px center / 16px no-repeat
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Cpath d='m3 6 5 5 5-5' fill='none' stroke='%238a8f9c' stroke-width='2' stroke-linecap='round'/%3E%3C/svg%3E");
 }
 .tiers {
   display: grid;
@@ -201,7 +195,7 @@
 .stub .code {
   margin: -6px -0.16em 2px 0;
   color: var(--primary);
-  font: 700 clamp(2rem, 11vw, 2.75rem) / 1.1 var(--heading);
+  font: 700 clamp(1.75rem, 10vw, 2.75rem) / 1.1 var(--heading);
   letter-spacing: 0.16em;
 }
 

@@ -4,12 +4,12 @@ import { MediaModule } from '../media/media.module';
 import { DoorController } from './door/door.controller';
 import { DoorRepository } from './door/door.repository';
 import { DoorService } from './door/door.service';
-import { GigChanges } from './orders/gig-changes';
 import { Holds } from './orders/holds';
 import { OrderMail } from './orders/order-mail';
 import { OrdersRepository } from './orders/orders.repository';
 import { Refunds } from './orders/refunds';
 import { Settlements } from './orders/settlements';
+import { ShowChanges } from './orders/show-changes';
 import { PayoutsController } from './payouts/payouts.controller';
 import { PayoutsRepository } from './payouts/payouts.repository';
 import { PayoutsService } from './payouts/payouts.service';
@@ -38,7 +38,6 @@ import { WebhooksService } from './webhooks/webhooks.service';
   providers: [
     DoorRepository,
     DoorService,
-    GigChanges,
     Holds,
     OrderMail,
     OrderPagesService,
@@ -48,6 +47,7 @@ import { WebhooksService } from './webhooks/webhooks.service';
     Refunds,
     SalesRepository,
     Settlements,
+    ShowChanges,
     ShowsRepository,
     StorefrontService,
     TicketPagesService,

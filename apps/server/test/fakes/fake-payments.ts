@@ -79,9 +79,8 @@ export class FakePayments implements Payments {
   }
 
   async refund({ paymentId }: PaymentRef) {
-    await this.change(paymentId, ({ state, amountCents, refundedCents }) => {
-      if (state !== 'succeeded' || refundedCents === amountCents)
-        throw new PaymentsError('There is nothing to refund.', true);
+    await this.change(paymentId, ({ state, amountCents }) => {
+      if (state !== 'succeeded') throw new PaymentsError('There is nothing to refund.', true);
       return { refundedCents: amountCents };
     });
   }

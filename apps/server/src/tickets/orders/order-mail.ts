@@ -22,7 +22,7 @@ export class OrderMail {
         `Thanks, ${order.buyerName}. You have ${countOf(order.quantity, 'ticket')} for ${show.title}.`,
       ],
       facts: [
-        ['When', whenOf(show)],
+        ['When', whenOf(show, '\n')],
         ['Where', `${show.venueName}\n${show.address}`],
         ...receiptLines(order),
         ['Total paid', formatCents(order.amountCents)],
@@ -41,7 +41,7 @@ export class OrderMail {
         `Your tickets for ${show.title} are good for the new date. If you can’t make it, ask ${show.venueName} for a refund.`,
       ],
       facts: [
-        ['When', whenOf(show)],
+        ['When', whenOf(show, '\n')],
         ['Order code', order.code],
       ],
       action: this.linkToTickets(order),

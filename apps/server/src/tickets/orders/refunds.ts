@@ -72,11 +72,11 @@ export class Refunds implements OnModuleInit {
   recordFailure(reported: Order, refundProblem: string, refundedCents: number): Promise<unknown> {
     return this.orders.locked(reported, async (order) => {
       if (refundedCents >= order.amountCents) return this.record(order, refundedCents);
-      const wasPartial = order.status !== 'refunded' && !order.refundState;
-      if (wasPartial) return this.orders.update(order, { refundedCents });
       const isFirst = !(await this.orders.owed(order.gigId, 'failed')).length;
       const owed = await this.orders.update(order, {
         status: 'paid',
+        seats: order.seats === 'sold' ? 'sold' : 'none',
+        paidAt: order.paidAt ?? this.clock.now().toISOString(),
         refundedCents,
         refundState: 'failed',
         refundProblem,

@@ -46,7 +46,7 @@ export interface PaymentReport extends Charged {
 export type PaymentNews =
   | ({ kind: 'payment' } & PaymentRef & PaymentReport)
   | ({ kind: 'refund'; refundedCents: number } & PaymentRef & Charged)
-  | ({ kind: 'refund-failed'; problem: string } & PaymentRef)
+  | ({ kind: 'refund-failed'; failedCents: number; problem: string } & PaymentRef)
   | { kind: 'disconnected'; accountId: string };
 
 export type PaymentEvent = PaymentNews & { id: string };

@@ -43,9 +43,15 @@ export function newsOf(event: Stripe.Event, accountId: string): PaymentNews | nu
       return { kind: 'refund', accountId, paymentId, amountCents: amount, currency, refundedCents };
     }
     case 'refund.failed': {
-      const paymentId = event.data.object.payment_intent;
+      const { payment_intent: paymentId, amount: failedCents } = event.data.object;
       if (typeof paymentId !== 'string') return null;
-      return { kind: 'refund-failed', accountId, paymentId, problem: problemOf(event.data.object) };
+      return {
+        kind: 'refund-failed',
+        accountId,
+        paymentId,
+        failedCents,
+        problem: problemOf(event.data.object),
+      };
     }
     case 'account.application.deauthorized':
       return { kind: 'disconnected', accountId };

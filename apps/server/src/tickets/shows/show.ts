@@ -1,7 +1,6 @@
 import {
   formatDay,
   formatTimeOfDay,
-  joinDetails,
   settledGigStatus,
   type FeeMode,
   type GigSummary,
@@ -41,5 +40,5 @@ export const isSelling = (show: Show, now: Date): show is Show & { accountId: st
 export const pagePathOf = ({ slug }: Pick<Show, 'slug'>) => `/tickets/${slug}`;
 
 /** "Friday, Feb 12 · Doors 7:30 pm" */
-export const whenOf = ({ date, doorsAt }: Pick<Show, 'date' | 'doorsAt'>) =>
-  joinDetails(formatDay(date, 'long'), doorsAt && `Doors ${formatTimeOfDay(doorsAt)}`);
+export const whenOf = ({ date, doorsAt }: Pick<Show, 'date' | 'doorsAt'>, between = ' · ') =>
+  [formatDay(date, 'long'), doorsAt && `Doors ${formatTimeOfDay(doorsAt)}`].filter(Boolean).join(between);

@@ -34,13 +34,18 @@ export class WebhooksService {
 
     switch (event.kind) {
       case 'payment':
-        return once(() => this.settlements.record(order, event));
+        return chargeMatches(order, event) && once(() => this.settlements.record(order, event));
       case 'refund': {
-        const cents = order.refundState ? await refundedNow() : event.refundedCents;
+        const cents = (order.refundState ?? order.refundProblem) ? await refundedNow() : event.refundedCents;
         return chargeMatches(order, event) && once(() => this.refunds.record(order, cents));
       }
       case 'refund-failed': {
         const cents = await refundedNow();
+        const wasPartial = cents + event.failedCents < order.amountCents && order.status !== 'refunded';
+        if (wasPartial)
+          return once(() =>
+            this.orders.update(order, { refundedCents: cents, refundProblem: event.problem }),
+          );
         return once(() => this.refunds.recordFailure(order, event.problem, cents));
       }
     }

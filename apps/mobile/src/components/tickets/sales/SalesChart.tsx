@@ -1,7 +1,7 @@
 import { countOf, formatDay, type SalesSummary } from '@roomtone/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CurveType, LineChart } from 'react-native-gifted-charts';
+import { LineChart } from 'react-native-gifted-charts';
 import { Card, Pill, Text } from '@/components/common';
 import { textStyles } from '@/theme/fonts';
 import { useColors } from '@/theme/ThemeScope';
@@ -55,7 +55,7 @@ export function SalesChart({ days, sold }: { days: SalesSummary['days']; sold: n
               hideDataPoints
               areaChart
               curved
-              curveType={CurveType.QUADRATIC}
+              curvature={0.12}
               thickness={3}
               color={colors.primary}
               startFillColor={colors.primary}

@@ -16,7 +16,7 @@ const ANNOUNCE_MOVE: Queue<{ gigId: string }> = {
 
 /** What a cancelled or moved gig means for its buyers. */
 @Injectable()
-export class GigChanges implements OnModuleInit {
+export class ShowChanges implements OnModuleInit {
   constructor(
     private readonly db: Database,
     private readonly gigs: GigsService,
