@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { daySchema, optionalLine, requiredLine, timeOfDaySchema } from '../common/fields';
 import { formatDay, formatTimeOfDay, joinDetails } from '../common/format';
 import { pageQuerySchema } from '../common/paging';
-import { actSchema, billedActSchema } from './bill';
+import { actSchema, billedActSchema, billTitle } from './bill';
 import { gigStatusSchema } from './status';
 
 export const gigSummarySchema = z
@@ -25,8 +25,12 @@ export const gigSummarySchema = z
   .meta({ id: 'GigSummary' });
 export type GigSummary = z.infer<typeof gigSummarySchema>;
 
+/** A band knows a gig by its venue, and the venue by its bill. */
+export const gigTitleFor = (workspace: { id: string }, gig: GigSummary) =>
+  workspace.id === gig.venueId ? billTitle(gig.bill) : gig.venueName;
+
 /** "Friday, Feb 12 · Doors 7:30 pm" */
-export const describeGigNight = ({ date, doorsAt }: GigSummary, style: 'long' | 'dated' | 'full') =>
+export const describeGigNight = ({ date, doorsAt }: GigSummary, style: Parameters<typeof formatDay>[1]) =>
   joinDetails(formatDay(date, style), doorsAt && `Doors ${formatTimeOfDay(doorsAt)}`);
 
 /** The gig page, as one person sees it. */

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   billTitle,
-  formatDay,
-  formatTimeOfDay,
-  joinDetails,
+  describeGigNight,
+  gigTitleFor,
   type BilledAct,
   type GigSummary,
   type Workspace,
@@ -23,7 +22,6 @@ function AdvanceProgress({ acts }: { acts: BilledAct[] }) {
   );
 }
 
-/** A band knows a gig by its venue, and a venue by its bill. */
 export function GigCard({ gig, workspace }: { gig: GigSummary; workspace: Workspace }) {
   const navigation = useNavigation();
   const ownAct = gig.bill.find((act) => act.bandId === workspace.id);
@@ -36,12 +34,12 @@ export function GigCard({ gig, workspace }: { gig: GigSummary; workspace: Worksp
         <View className="flex-1">
           <View className="flex-row items-center gap-1">
             <Text variant="strong" numberOfLines={2} className="flex-1">
-              {ownAct ? gig.venueName : billTitle(gig.bill)}
+              {gigTitleFor(workspace, gig)}
             </Text>
             <Icon name="chevron-forward" size={18} color="muted" />
           </View>
           <Text variant="caption" color="muted">
-            {joinDetails(formatDay(gig.date), gig.doorsAt && `Doors ${formatTimeOfDay(gig.doorsAt)}`)}
+            {describeGigNight(gig, 'short')}
           </Text>
           {ownAct && others.length > 0 && (
             <Text variant="caption" color="muted" numberOfLines={1}>

@@ -1,9 +1,12 @@
-import { dayIn, describeGigNight, type Gig } from '@roomtone/core';
+import { dayIn, gigTitleFor, describeGigNight, type Gig } from '@roomtone/core';
 import { View } from 'react-native';
 import { Hero, Text } from '@/components/common';
+import { SoldPill } from '@/components/tickets/SoldPill';
+import { useWorkspace } from '@/hooks/useWorkspaces';
 import { GigStatusPill } from './GigStatusPill';
 
 export function GigHero({ gig }: { gig: Gig }) {
+  const workspace = useWorkspace();
   const thisYear = dayIn(new Date(), gig.timeZone).slice(0, 4);
   return (
     <Hero className="gap-1">
@@ -11,10 +14,11 @@ export function GigHero({ gig }: { gig: Gig }) {
         {describeGigNight(gig, gig.date.startsWith(thisYear) ? 'long' : 'dated')}
       </Text>
       <Text role="heading" variant="title" color="white" numberOfLines={4}>
-        {gig.venueName}
+        {gigTitleFor(workspace, gig)}
       </Text>
       <View className="mt-1.5 flex-row flex-wrap gap-2">
         <GigStatusPill status={gig.status} />
+        {gig.venueId !== null && <SoldPill gigId={gig.id} />}
       </View>
     </Hero>
   );

@@ -3,6 +3,7 @@ import { formatDay, gigStatusChoices, type Gig, type GigStatus } from '@roomtone
 import { IconButton, MenuSheet, Sheet, type MenuItem } from '@/components/common';
 import { useChangeGig, useRemoveGig } from '@/hooks/useGigs';
 import { useSheet } from '@/hooks/useSheet';
+import { describeRefunds } from '@/hooks/useTickets';
 import { searchInMaps } from '@/services/places';
 import { confirm } from '@/stores/confirmStore';
 import { GigForm } from './GigForm';
@@ -19,9 +20,10 @@ async function confirmCancelling(gig: Gig): Promise<boolean> {
     ? 'The acts get an e-mail, and the night is free again.'
     : 'It stays in your list, marked as cancelled.';
   const consequence = gig.status === 'played' ? 'Its songs will no longer count as played.' : ahead;
+  const refunds = gig.venueId ? await describeRefunds(gig.id) : '';
   return confirm({
     title: 'Cancel this gig?',
-    message: consequence,
+    message: `${consequence} ${refunds}`.trim(),
     action: 'Cancel gig',
     cancel: 'Keep gig',
     destructive: true,

@@ -1,4 +1,5 @@
 import type { Gig } from '@roomtone/core';
+import { GigTickets } from '@/components/tickets/GigTickets';
 import { useWorkspace } from '@/hooks/useWorkspaces';
 import { ActAdvance } from './ActAdvance';
 import { AdvanceRoster } from './AdvanceRoster';
@@ -10,6 +11,7 @@ export function AdvanceSection({ gig }: { gig: Gig }) {
   return (
     <>
       {act?.advance ? <ActAdvance gig={gig} act={act} advance={act.advance} /> : <AdvanceRoster gig={gig} />}
+      {gig.venueId !== null && <GigTickets gig={gig} />}
     </>
   );
 }
