@@ -8,7 +8,7 @@ import { stepLoop } from '@/services/listening/loop';
 import { closePlayer, playFile, playTakes, setRate } from '@/services/listening/playback';
 import { ACCOUNT, queryClient } from '@/services/queryClient';
 import { useConnectionStore } from '@/stores/connectionStore';
-import { usePlayerStore } from '@/stores/playerStore';
+import { usePlayerStore, usePositionStore } from '@/stores/playerStore';
 import { useToasts } from '@/stores/toastStore';
 import { playlists, setAudioModeAsync } from './mocks/audioPlayback';
 import { disk, network } from './mocks/fileSystem';
@@ -133,6 +133,16 @@ test('after a dropped connection it carries on from the same spot and speed, wit
     currentStatus: { currentIndex: 1, playing: true },
   });
   expect([player().phase, first.released]).toEqual(['playing', true]);
+});
+
+test('after a long time with no signal it pauses at the spot', async () => {
+  playTakes(takes);
+  await hear(95);
+  answers.clear();
+  native().fail();
+  await pass(11 * 60);
+  expect(player()).toMatchObject({ phase: 'paused', index: 0 });
+  expect(usePositionStore.getState().positionSec).toBe(95);
 });
 
 test('a take that keeps failing is skipped with a message', async () => {

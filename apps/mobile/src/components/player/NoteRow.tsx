@@ -30,12 +30,12 @@ export function NoteRow({ note: { atSec, text, author }, onEdit }: { note: TakeN
       </Touchable>
       {onEdit && (
         <IconButton
-          icon="pencil-outline"
+          icon="ellipsis-vertical"
           label={`Edit the note at ${moment}`}
           ground="none"
           color="muted"
-          iconSize={16}
-          className="-ml-1 -mr-4"
+          iconSize={18}
+          className="-ml-2 -mr-4"
           onPress={onEdit}
         />
       )}

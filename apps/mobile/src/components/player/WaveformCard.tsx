@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card, Text } from '@/components/common';
 import { useNotes } from '@/hooks/useNotes';
 import { isTake, usePlayerStore, usePositionStore, useShownTime, type Track } from '@/stores/playerStore';
+import { contour } from '@/utils/contour';
 import { LoopRange } from './LoopRange';
 import { Scrubber } from './Scrubber';
 import { useWaitingWords } from './useWaitingWords';
@@ -52,6 +53,7 @@ function Clock({ remaining }: { remaining?: boolean }) {
 export function WaveformCard({ track }: { track: Track }) {
   const waiting = useWaitingWords();
   const take = isTake(track) ? track : undefined;
+  const levels = contour(take?.waveform ?? []);
   return (
     <Card className="px-4 pt-2.5">
       <View className="h-3">{take && <NoteDots take={take} />}</View>
@@ -60,7 +62,7 @@ export function WaveformCard({ track }: { track: Track }) {
           <>
             <LoopShade />
             <View>
-              <Waveform levels={take?.waveform ?? []} width={width} height={HEIGHT - 12} played={played} />
+              <Waveform levels={levels} width={width} height={HEIGHT - 12} played={played} />
             </View>
           </>
         )}

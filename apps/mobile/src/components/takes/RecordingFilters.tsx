@@ -24,7 +24,7 @@ export function RecordingFilters({ bandId, filter: { song, starred }, onChange }
   }
 
   return (
-    <View className="-my-1.5 flex-row gap-2">
+    <View className="-mt-1.5 flex-row gap-2">
       <Chip label="All" chosen={!song && !starred} onPress={() => onChange({})} />
       <Chip
         label="Starred"

@@ -6,7 +6,7 @@ import { useRetryTake } from '@/hooks/useTakes';
 
 const SEVERAL_SONGS_SEC = 8 * 60;
 
-export const mayHoldSeveralSongs = (take: Take) => !take.song && (take.durationSec ?? 0) >= SEVERAL_SONGS_SEC;
+const mayHoldSeveralSongs = (take: Take) => !take.song && (take.durationSec ?? 0) >= SEVERAL_SONGS_SEC;
 
 function Failure({ take }: { take: Take }) {
   const retry = useRetryTake(take);

@@ -43,7 +43,7 @@ function TakeSheets({ take, menu }: { take: Take; menu: SheetControl<Take> }) {
             icon: take.starred ? 'star' : 'star-outline',
             onPress: () => change({ starred: !take.starred }),
           },
-          { title: 'Rename', icon: 'pencil-outline', onPress: rename.show },
+          { title: 'Rename', icon: 'create-outline', onPress: rename.show },
           {
             title: take.song ? 'Move to another song' : 'Choose its song',
             icon: 'musical-notes-outline',

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon, IconButton, SongTile, Text, Touchable } from '@/components/common';
 import { useIsCramped } from '@/hooks/useIsCramped';
+import { mp3DownloadName } from '@/services/listening/downloads';
 import { play, playTakes } from '@/services/listening/playback';
 import { isReady, trackName } from '@/services/listening/tracks';
+import { useDownloadStore } from '@/stores/downloadStore';
 import { currentTrack, isTake, usePlayerStore } from '@/stores/playerStore';
 import { useColors } from '@/theme/ThemeScope';
 import { TakeAdvice } from './TakeAdvice';
@@ -39,7 +41,8 @@ export function TakeRow({ take, among, onMenu, title = takeTitle(take), leading 
     return track?.id === take.id && isTake(track);
   });
   const ready = isReady(take);
-  const caption = captionOf(take);
+  const percent = useDownloadStore((downloads) => downloads[mp3DownloadName(take.id)]);
+  const caption = percent === undefined ? captionOf(take) : `Downloading · ${percent}%`;
   const verb = current ? 'Open ' : 'Play ';
 
   function open() {

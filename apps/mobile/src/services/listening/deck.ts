@@ -41,8 +41,8 @@ export class Deck {
   private subscription?: { remove(): void };
   private settings?: DeckSettings;
   private wanted = true;
-  /** Whether the sound has advanced since it was last told to start or move. */
-  private moving = false;
+  /** A browser never reports a preloaded take as loaded, so its pause would pass for a fault. */
+  private soundsUnloaded = false;
   private awaitsLoad = false;
   private seeks = 0;
   private stallTimer?: ReturnType<typeof setTimeout>;
@@ -81,7 +81,7 @@ export class Deck {
   }
 
   play(): void {
-    this.moving = false;
+    this.soundsUnloaded = false;
     this.expectSound(true);
     if (!this.awaitsLoad) this.playlist.play();
   }
@@ -93,13 +93,12 @@ export class Deck {
 
   skipTo(index: number): void {
     this.spot = { index, atSec: 0 };
-    this.moving = this.awaitsLoad = false;
+    this.awaitsLoad = false;
     this.playlist.skipTo(index);
   }
 
   async seekTo(atSec: number): Promise<void> {
     this.spot = { ...this.spot, atSec };
-    this.moving = false;
     if (this.awaitsLoad) return;
     this.seeks++;
     await this.playlist.seekTo(atSec).finally(() => this.seeks--);
@@ -151,11 +150,14 @@ export class Deck {
       this.enter(status);
     }
 
-    const condition = conditionOf(status, this.moving);
+    const condition = this.soundsUnloaded && !status.playing ? 'paused' : conditionOf(status);
     if (condition === 'failed') return this.fail();
     const moved = Math.abs(status.currentTime - this.spot.atSec) > 0.01;
     if (condition === 'loading' || (condition === 'playing' && !moved)) return;
-    if (condition === 'playing') [this.moving, this.troubled] = [true, false];
+    if (condition === 'playing') {
+      this.troubled = false;
+      this.soundsUnloaded = !status.isLoaded;
+    }
     this.expectSound(condition === 'playing');
     this.listener.onPhase(condition);
     if (moved) this.moveTo({ index: status.currentIndex, atSec: status.currentTime }, status.duration);
@@ -171,7 +173,7 @@ export class Deck {
     const firstUnheard = this.spot.index + Number(this.spot.atSec > 0);
     if (IOS && this.wanted)
       for (let index = firstUnheard; index < currentIndex; index++) this.listener.onPassOver(index);
-    this.moving = false;
+    this.soundsUnloaded = false;
     this.moveTo({ index: currentIndex, atSec: 0 }, duration);
   }
 

@@ -6,6 +6,7 @@ import { useConnectionStore } from '@/stores/connectionStore';
 import { useDownloadStore } from '@/stores/downloadStore';
 import { hasKeptCopy, keptFileName } from '@/stores/keptStore';
 import { showToast } from '@/stores/toastStore';
+import type { AccountService } from '../account/accountService';
 import { fetchFile } from './fetchFile';
 import { requireRoom } from './room';
 import { bandNameOf, sizeOf } from './tracks';
@@ -42,6 +43,14 @@ async function handOverMp3(take: Take, handOver: HandOver): Promise<void> {
     return handOver(keptFileName(take), outgoing);
   return withDownload(`/takes/${take.id}/mp3`, name, sizeOf([take]), () => handOver(name, outgoing));
 }
+
+async function clearLeftovers(): Promise<void> {
+  const { files } = device();
+  for (const name of await files.list('downloads')) await files.remove(name);
+}
+
+/** Clears what was left by the app closing while a share sheet was open. */
+export const leftoverDownloads: AccountService = { start: clearLeftovers, stop: clearLeftovers };
 
 export const downloadMp3 = (take: Take) => handOverMp3(take, save);
 export const shareMp3 = (take: Take) => handOverMp3(take, share);

@@ -9,13 +9,15 @@ import { lockScreenOf, sourceOf, trackName } from './tracks';
 /** How long silence lasts before it counts as trouble. It doubles with each reload at the same spot. */
 const PATIENCE_MS = 5000;
 const MOST_RELOADS = 2;
+/** Any later, sound that starts by itself would startle. */
+const LONGEST_WAIT_MS = 10 * 60_000;
 
 let deck: Deck | undefined;
 /** Held until its successor sounds: releasing it sooner ends Android's service, which a locked phone cannot restart. */
 let replaced: Deck | undefined;
 /** Work that was awaiting something gives up if this has moved on meanwhile. */
 let turn = 0;
-let reloads = { count: 0, atSec: 0 };
+let reloads = { count: 0, index: 0, atSec: 0 };
 
 /** The deck, if it holds the present queue and can take a command. */
 export const workingDeck = () => (deck?.troubled ? undefined : deck);
@@ -76,7 +78,7 @@ export function load(spot: Spot, queue = usePlayerStore.getState().queue, reload
   }
   showSpot(spot, queue);
   if (!reloadCount) setPhase('playing');
-  reloads = { count: reloadCount, atSec: spot.atSec };
+  reloads = { ...spot, count: reloadCount };
   const mine = ++turn;
   Promise.all([Promise.all(queue.map(sourceOf)), enterPlaybackMode()])
     .then(([sources]) => {
@@ -107,17 +109,18 @@ function nextChance(): Promise<void> {
   });
 }
 
-async function recover(mine = turn): Promise<void> {
+async function recover(mine = turn, since = Date.now()): Promise<void> {
   const track = currentTrack();
   if (!track || mine !== turn) return;
+  if (Date.now() - since > LONGEST_WAIT_MS) return unload();
   usePlayerStore.setState({ phase: 'waiting' });
   const remedy = await diagnose(track, usePlayerStore.getState().queue);
   if (mine !== turn) return;
-  if (remedy.do === 'wait') return nextChance().then(() => recover(mine));
+  if (remedy.do === 'wait') return nextChance().then(() => recover(mine, since));
 
   const spot = currentSpot();
   const { queue } = usePlayerStore.getState();
-  const tried = Math.abs(spot.atSec - reloads.atSec) < 1 ? reloads.count : 0;
+  const tried = spot.index === reloads.index && Math.abs(spot.atSec - reloads.atSec) < 1 ? reloads.count : 0;
   if (remedy.do === 'reload' && tried < MOST_RELOADS) {
     const renewed = queue.map((old) => remedy.fresh.find(({ id }) => id === old.id) ?? old);
     return load(spot, renewed, tried + 1);
@@ -129,7 +132,6 @@ async function recover(mine = turn): Promise<void> {
 
 const listener: DeckListener = {
   onMove(spot, durationSec) {
-    if (spot.index !== currentSpot().index) reloads.count = 0;
     showSpot(spot, undefined, durationSec);
     // No platform has an A-B loop. The take itself repeats meanwhile, in case the loop runs to its very end.
     const { loop, phase } = usePlayerStore.getState();

@@ -3,13 +3,12 @@ import { Platform } from 'react-native';
 
 /**
  * What a status means. It has no field for a fault or for a pause, and `playing` is false for both, as it is
- * while iOS waits for data and while Android first loads. `moving` says that the take was heard just before.
+ * while iOS waits for data and while Android first loads.
  */
-export function conditionOf({ playing, isLoaded, isBuffering }: AudioPlaylistStatus, moving: boolean) {
+export function conditionOf({ playing, isLoaded, isBuffering }: AudioPlaylistStatus) {
   if (playing) return 'playing';
-  if (isLoaded) return isBuffering ? 'loading' : 'paused';
+  if (isBuffering) return 'loading';
+  if (isLoaded) return 'paused';
   // iOS never reports a fault: there, only a stall gives one away.
-  if (Platform.OS === 'ios') return 'loading';
-  if (!isBuffering) return 'failed';
-  return moving ? 'paused' : 'loading';
+  return Platform.OS === 'ios' ? 'loading' : 'failed';
 }
