@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useState } from 'react';
+import { useContext, useEffect, useId, useState } from 'react';
 import { ThemeScope, useScheme } from '@/theme/ThemeScope';
 import { SheetPanel, SLIDE_MS, type SheetProps } from './SheetPanel';
 
@@ -9,6 +9,8 @@ export { useSheetGuard } from './SheetPanel';
 /** A bottom sheet. Its children exist only while it shows, so a form inside starts afresh each time. */
 export function Sheet(sheet: SheetProps) {
   const { open } = sheet;
+  // The portal's host gives its children no keys, so without this a sheet would remount as another closed.
+  const key = useId();
   const scheme = useScheme();
   const navigation = useContext(NavigationContext);
   const [showing, setShowing] = useState({ open, mounted: open, opening: 0 });
@@ -24,7 +26,7 @@ export function Sheet(sheet: SheetProps) {
   // A portal draws elsewhere in the tree, so the screen's theme and navigation are carried over.
   return (
     <Portal>
-      <NavigationContext value={navigation}>
+      <NavigationContext key={key} value={navigation}>
         <ThemeScope
           scheme={scheme}
           aria-hidden={!open}
