@@ -1,5 +1,6 @@
 import { IconButton, Segments } from '@/components/common';
 import { Screen, WorkspaceHeader } from '@/components/layout';
+import { OpenMicsSection } from '@/components/openMics/OpenMicsSection';
 import { CalendarSection } from '@/components/venues/calendar/CalendarSection';
 import { InboxSection } from '@/components/venues/inbox/InboxSection';
 import { usePendingRequestCount } from '@/hooks/useVenueSettings';
@@ -37,6 +38,7 @@ export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>) {
       />
       {section === 'calendar' && <CalendarSection />}
       {section === 'requests' && <InboxSection />}
+      {section === 'open-mics' && <OpenMicsSection />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { formatClosedNights, formatLeadDays, joinDetails } from '@roomtone/core';
 import { Loaded, Notice, Pill, Row, RowCard, SectionHeading } from '@/components/common';
 import { BackHeader, Screen } from '@/components/layout';
+import { PayoutsSection } from '@/components/tickets/PayoutsSection';
 import { LISTING_STATUSES } from '@/components/venues/listing/ListingStatus';
 import { useVenueChanges, useVenueSettings } from '@/hooks/useVenueSettings';
 import { useVenue } from '@/hooks/useWorkspaces';
@@ -69,6 +70,7 @@ export function VenueSettingsScreen({ navigation }: ScreenProps<'VenueSettings'>
                 onPress={() => navigation.navigate('Embeds')}
               />
             </RowCard>
+            <PayoutsSection />
             {isOwner ? (
               <RowCard>
                 <Row danger icon="trash-outline" title="Delete venue" onPress={deleteVenue} />
