@@ -7,7 +7,7 @@ export async function sendFerriesAdvance({ vera, ferries }: Cast, actId: string)
   await sendAdvance(vera, actId, {
     runOfShow: '5:00 pm Load in\n6:00 pm Soundcheck\n9:15 pm The Late Ferries, 60 min',
     bio: 'The Late Ferries are three friends from Providence who write harbor-town folk rock: close harmonies, a twelve-string and choruses that a room can sing by the second time round.',
-    photoIds: await Promise.all([drawStage('#F472B6'), drawHarbor(), drawStage('#FBBF24')].map(upload)),
+    photoIds: await Promise.all([drawStage('#F472B6'), drawHarbor(), drawStage('#22D3EE')].map(upload)),
     stagePlotId: await upload(drawStagePlot()),
     guests: [
       { name: 'Astrid Lind', plusOnes: 1 },

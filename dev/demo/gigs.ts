@@ -29,7 +29,7 @@ const OWN_GIGS: [days: number, venueName: string, address: string][] = [
 ];
 
 /** The first Friday that is a week or more away, and the days around it. */
-const fromHeadline = ({ day }: Cast, days: number) => day(7 + ((12 - weekdayOf(day(0))) % 7) + days);
+export const fromHeadline = ({ day }: Cast, days: number) => day(7 + ((12 - weekdayOf(day(0))) % 7) + days);
 
 /** The Late Ferries with Night Orchard at The Lantern Room, both advances sent. */
 export async function headlineGig(cast: Cast): Promise<GigSummary> {

@@ -21,8 +21,11 @@ const guitarist = (x: number, lean: number) => `
   <g transform="translate(${x} 720) rotate(${lean})">
     <circle cy="-330" r="30"/>
     <path d="M-26 0 -18-160M30 0 18-160" stroke-width="34"/><path d="M0-250V-170" stroke-width="84"/>
-    <ellipse cx="-34" cy="-160" rx="54" ry="38" transform="rotate(-25 -34 -160)"/>
-    <path d="M0-176 140-242" stroke-width="12"/><path d="M30-262 66-200 100-224" fill="none" stroke-width="20"/>
+    <g transform="translate(-20 -160) rotate(-28)" stroke="none" fill="#F8C98B">
+      <circle cx="-16" r="46"/><circle cx="34" r="34"/><rect x="146" y="-11" width="34" height="22" rx="6"/>
+      <path d="M30-6h118v12H30zM-32-16h8v32h-8z" fill="#7C2D12"/><circle cx="20" r="14" fill="#12061F"/>
+    </g>
+    <path d="M30-262 70-190 92-212M-34-262-76-206-30-170" fill="none" stroke-width="20"/>
   </g>`;
 
 /** A trio under stage lights, seen over the crowd. */
@@ -61,7 +64,7 @@ const STATIONS: [label: string, needs: string, x: number, y: number][] = [
   ['Guitar amp', '1 mic', 960, 250],
   ['Bass', 'Vocal mic', 240, 530],
   ['Lead vocal', 'Mic and DI', 600, 530],
-  ['Keys', 'Stereo DI', 960, 530],
+  ['Twelve-string', 'DI', 960, 530],
 ];
 
 export const drawStagePlot = () =>
@@ -72,7 +75,7 @@ export const drawStagePlot = () =>
       ${STATIONS.map(
         ([label, needs, x, y]) => `
           <rect x="${x - 140}" y="${y - 90}" width="280" height="170" rx="24" fill="#EEE8FF"/>
-          <text x="${x}" y="${y - 10}" font-size="38" font-weight="bold">${label}</text>
+          <text x="${x}" y="${y - 10}" font-size="34" font-weight="bold">${label}</text>
           <text x="${x}" y="${y + 38}">${needs}</text>`,
       ).join('')}
       ${repeat(3, (n) => `<path d="M${180 + n * 360} 720h120l-22-54h-76z" fill="#6739B7"/>`)}

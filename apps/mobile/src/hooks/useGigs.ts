@@ -19,10 +19,13 @@ import { useWorkspace, useWorkspaces } from './useWorkspaces';
 /** A gig has several sides, so it is kept under the workspace through which it was opened. */
 export const useGigKey = (gigId: string) => [useWorkspace().id, 'gig', gigId];
 
+const keysShowingGigs = ({ id, kind }: Workspace) =>
+  kind === 'venue' ? [[id]] : ['gig', 'gigs', 'plays', 'tickets'].map((name) => [id, name]);
+
 /** A change that can show on any side of a gig: in lists, calendars, ticket pages and play counts. */
 export function useGigChange<Answer, Input = void>(call: (input: Input) => Promise<Answer>) {
   const { data: workspaces = [] } = useWorkspaces();
-  return useChange(call, ...workspaces.map(({ id }) => [id]));
+  return useChange(call, ...workspaces.flatMap(keysShowingGigs));
 }
 
 export const useGigs = (workspaceId: string, when: GigQuery['when']) =>

@@ -35,7 +35,7 @@ export function gigChangedLetter(before: GigSummary, after: GigSummary): Letter 
     return after.status === 'hold'
       ? says('Gig on hold', 'is holding this date for you. It is not confirmed')
       : says('Gig confirmed', 'has confirmed your gig');
-  return undefined;
+  return after.doorsAt === before.doorsAt ? undefined : says('New doors time', 'has set when doors open');
 }
 
 export const offTheBillLetter = (gig: GigSummary, actName: string) =>

@@ -6,12 +6,14 @@ import { MediaService } from '../../media/media.service';
 
 type AdvanceRow = Omit<Advance, 'photos' | 'stagePlot'> & Required<AdvanceChanges> & { actId: string };
 
-/** Each act beside the `source` of its words and pictures: its own advance, or else its band's last one. */
+/** Each act beside the `source` of its words and pictures: its own advance, or else, for a gig ahead, its band's last. */
 const ACTS_WITH_SOURCE = sql`
-  gig_acts AS act
+  gig_acts AS act JOIN gigs ON gigs.id = gig_id
   LEFT JOIN advances AS own ON own.act_id = act.id
   LEFT JOIN advances AS source ON source.act_id = coalesce(
-    own.act_id, (SELECT act_id FROM advances WHERE band_id = act.band_id ORDER BY updated_at DESC LIMIT 1)
+    own.act_id,
+    (SELECT act_id FROM advances WHERE band_id = act.band_id AND status IN ('hold', 'confirmed')
+     ORDER BY updated_at DESC LIMIT 1)
   )`;
 
 const SOURCE_FIELDS = sql`

@@ -38,7 +38,7 @@ export function ActAdvance({ gig, act, advance }: OpenAdvance) {
 
   return (
     <>
-      {advance.carriedOver && gig.status !== 'played' && (
+      {advance.carriedOver && (
         <Notice
           tone="primary"
           message="Started from your last advance. Check the times before you send it."

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayIn, formatDay, nameAdvanceParts, type Act, type Gig } from '@roomtone/core';
 import { openURL } from 'expo-linking';
+import { useWindowDimensions } from 'react-native';
 import { Avatar, EmptyNote, Pill, Row, RowCard, type Tone } from '@/components/common';
 
 function progressOf(
@@ -20,6 +21,8 @@ function progressOf(
 /** Where each act stands with its advance. */
 export function AdvanceRoster({ gig }: { gig: Gig }) {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= 360;
   const { bill, printUrl } = gig;
   if (!bill.length)
     return (
@@ -37,7 +40,7 @@ export function AdvanceRoster({ gig }: { gig: Gig }) {
         return (
           <Row
             key={act.id}
-            leading={<Avatar id={act.bandId ?? act.id} name={act.name} />}
+            leading={hasRoom && <Avatar id={act.bandId ?? act.id} name={act.name} />}
             title={act.name}
             caption={caption}
             trailing={<Pill {...pill} />}

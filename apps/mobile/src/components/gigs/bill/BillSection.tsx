@@ -19,12 +19,16 @@ export function BillSection({ gig }: { gig: Gig }) {
   const { bill, isHost } = gig;
   const ownAct = bill.find((act) => act.bandId === workspace.id);
   const minutes = bill.reduce((sum, act) => sum + (act.setMinutes ?? 0), 0);
+  const edited = sheet.subject;
+
+  function openAdvance(act: Act) {
+    sheet.close();
+    navigation.navigate('ActAdvance', { gigId: gig.id, actId: act.id });
+  }
 
   function actionFor(act: Act) {
     if (isHost) return () => sheet.show(act);
-    return act.advance
-      ? () => navigation.navigate('ActAdvance', { gigId: gig.id, actId: act.id })
-      : undefined;
+    return act.advance ? () => openAdvance(act) : undefined;
   }
 
   return (
@@ -62,10 +66,18 @@ export function BillSection({ gig }: { gig: Gig }) {
       {ownAct && <GigSetLists bandId={workspace.id} act={ownAct} isPlayed={gig.status === 'played'} />}
       <Sheet
         {...sheet.props}
-        title={sheet.subject?.name ?? 'Add an act'}
-        caption={sheet.subject?.contactEmail ?? undefined}
+        title={edited?.name ?? 'Add an act'}
+        caption={edited?.contactEmail ?? undefined}
       >
-        <ActForm gig={gig} act={sheet.subject} onDone={sheet.close} />
+        {edited?.advance && (
+          <Button
+            kind="soft"
+            icon="document-text-outline"
+            label="Open advance"
+            onPress={() => openAdvance(edited)}
+          />
+        )}
+        <ActForm gig={gig} act={edited} onDone={sheet.close} />
       </Sheet>
     </>
   );

@@ -3,6 +3,7 @@ import { AddGigSheet } from '@/components/gigs/AddGigSheet';
 import { DirectoryHero } from '@/components/gigs/DirectoryHero';
 import { GigList } from '@/components/gigs/GigList';
 import { Page, Screen, WorkspaceHeader } from '@/components/layout';
+import { HouseBandDates } from '@/components/openMics/HouseBandDates';
 import { BandRequests } from '@/components/venues/BandRequests';
 import { useSheet } from '@/hooks/useSheet';
 import { useWorkspace } from '@/hooks/useWorkspaces';
@@ -29,8 +30,8 @@ export function GigsScreen({ navigation, route }: ScreenProps<'Gigs'>) {
       <SectionHeading large title="Gigs">
         {!isBand && (
           <IconButton
-            icon="search"
-            label="Find a venue"
+            icon="map-outline"
+            label="Venue directory"
             ground="soft"
             iconSize={18}
             onPress={openDirectory}
@@ -44,6 +45,7 @@ export function GigsScreen({ navigation, route }: ScreenProps<'Gigs'>) {
         value={section}
         onChange={(next) => navigation.setParams({ section: next })}
       />
+      {isBand && section === 'upcoming' && <HouseBandDates />}
     </>
   );
 
