@@ -23,8 +23,11 @@ export function useSets(bandId: string) {
   const drafts = useDrafts('set', bandId);
   const stored = useStoredRecords('set', bandId);
   const sets = useMemo(() => {
-    const merged = merge(drafts, [...(data ?? []), ...(error ? stored.map(summaryOfSet) : [])]);
+    // An older set that a complete list leaves out has been deleted.
+    const listedUpTo = (!hasNextPage && data?.[0]?.updatedAt) || '';
+    const unlisted = error ? stored.filter((set) => set.updatedAt > listedUpTo) : [];
+    const merged = merge(drafts, [...(data ?? []), ...unlisted.map(summaryOfSet)]);
     return data || merged.length ? merged : undefined;
-  }, [data, drafts, error, stored]);
+  }, [data, drafts, error, hasNextPage, stored]);
   return { data: sets, error, refetch, hasNextPage, isFetching, fetchNextPage };
 }

@@ -7,6 +7,7 @@ import {
   setInputSchema,
   setListSchema,
   setSummarySchema,
+  songSchema,
   type PageQuery,
   type SetEdit,
   type SetInput,
@@ -51,6 +52,13 @@ export class SetsController {
   @Returns(setListSchema)
   get(@Id() id: string) {
     return this.sets.get(id);
+  }
+
+  @Get('sets/:id/songs')
+  @Member(SET_LIST)
+  @Returns(songSchema.array())
+  songs(@Id() id: string) {
+    return this.sets.songsOf(id);
   }
 
   @Delete('sets/:id')

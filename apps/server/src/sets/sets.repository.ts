@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { SetInput, SetItem, SetList } from '@roomtone/core';
+import type { SetInput, SetItem, SetList, Song } from '@roomtone/core';
 import { Database, empty, sql } from '../database/database';
 
 type SetRow = Omit<SetList, 'shareUrl'> & { shareToken: string | null };
@@ -31,6 +31,17 @@ export class SetsRepository {
         FROM set_items JOIN songs ON songs.id = song_id WHERE set_list_id = set_lists.id
       ) AS items
       FROM set_lists WHERE id = ${id}`);
+  }
+
+  songsOf(id: string) {
+    return this.db.many<Song>(sql`
+      SELECT songs.* FROM set_items JOIN songs ON songs.id = song_id WHERE set_list_id = ${id} ORDER BY position`);
+  }
+
+  findShared(token: string) {
+    return this.db.maybe<{ id: string; bandName: string }>(sql`
+      SELECT set_lists.id, bands.name AS band_name
+      FROM set_lists JOIN bands ON bands.id = band_id WHERE share_token = ${token}`);
   }
 
   async anyOfAnotherBand(bandId: string, songIds: string[]) {

@@ -42,6 +42,10 @@ export class SetsService {
     return { ...set, shareUrl: shareToken && `${this.settings.publicUrl}/s/${shareToken}` };
   }
 
+  songsOf(id: string) {
+    return this.sets.songsOf(id);
+  }
+
   async create(bandId: string, input: SetInput) {
     const id = randomUUID();
     await this.db.transaction(() => this.write(bandId, id, input));

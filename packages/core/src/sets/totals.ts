@@ -26,3 +26,7 @@ export function describeSetTotals({ mainCount, durationSec, untimedCount }: SetT
     durationSec > 0 && untimedCount > 0 && `${untimedCount} with no length`,
   );
 }
+
+/** "4:08 · 112 BPM" */
+export const describeSetItem = ({ durationSec, bpm }: SetItem) =>
+  joinDetails(durationSec !== null && formatClock(durationSec), bpm !== null && `${bpm} BPM`);

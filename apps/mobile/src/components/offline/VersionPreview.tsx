@@ -7,7 +7,11 @@ import { showToast } from '@/stores/toastStore';
 
 function textOf(record: SongOrSet): string {
   if ('body' in record) {
-    const details = joinDetails(record.artist, record.keyOverride, record.bpm && `${record.bpm} BPM`);
+    const details = joinDetails(
+      record.artist,
+      record.keyOverride,
+      record.bpm !== null && `${record.bpm} BPM`,
+    );
     return [details, record.body].filter(Boolean).join('\n\n');
   }
   return [

@@ -16,12 +16,16 @@ export interface Edit {
 
 const FORMAT_VERSION = 1;
 
+const draftSchema = z.object({ id: z.string(), bandId: z.string(), updatedAt: z.string() });
+
 const fileSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   edits: z.array(
-    z.looseObject({
+    z.object({
       kind: z.enum(['song', 'set']),
-      draft: z.looseObject({ id: z.string(), bandId: z.string(), updatedAt: z.string() }),
+      // Enough to send it. The server judges the rest.
+      draft: z.custom<SongOrSet>((draft) => draftSchema.safeParse(draft).success),
+      refusal: z.string().optional(),
     }),
   ),
 });
@@ -33,7 +37,7 @@ export async function readEdits(userId: string): Promise<Edit[]> {
   const text = await inTurn(() => device().files.readText(fileOf(userId)));
   if (text === undefined) return [];
   try {
-    return fileSchema.parse(JSON.parse(text)).edits as Edit[];
+    return fileSchema.parse(JSON.parse(text)).edits;
   } catch {
     await device().files.writeText(`${fileOf(userId)}.damaged`, text);
     await writeEdits(userId, []);

@@ -1,4 +1,4 @@
-import type { RecordKind } from '@roomtone/core';
+import { RECORD_NOUNS, type RecordKind } from '@roomtone/core';
 import { queryOptions } from '@tanstack/react-query';
 import { PLURALS, recordsApi, type Records } from '@/api/recordsApi';
 import { queryClient, refresh } from '../queryClient';
@@ -18,7 +18,15 @@ export const recordKey = (kind: RecordKind, { bandId, id }: RecordAddress) => [b
 export const recordQuery = <Kind extends RecordKind>(kind: Kind, address: RecordAddress) =>
   queryOptions({
     queryKey: recordKey(kind, address),
-    queryFn: () => recordsApi.get(kind, address.id),
+    async queryFn() {
+      const record = await recordsApi.get(kind, address.id);
+      // Stored under this band, it would outlive the membership of its own.
+      if (record.bandId !== address.bandId)
+        throw new Error(
+          `This ${RECORD_NOUNS[kind]} belongs to another of your bands. Switch to that band first.`,
+        );
+      return record;
+    },
     meta: { offline: true },
   });
 
