@@ -36,15 +36,21 @@ timeoutManager.setTimeoutProvider({
 });
 
 /** Starts the whole app on the phone's Device, signed in as Vera unless told otherwise. */
-export async function launchApp({ server = {}, signedIn = true, workspace = band } = {}) {
+export async function launchApp({
+  server = {},
+  signedIn = true,
+  workspace = band,
+  session = { token: 'token', user: vera },
+  serverUrl = 'https://roomtone.example',
+} = {}) {
   answers.clear();
   for (const entry of Object.entries({ 'GET /me': vera, 'GET /workspaces': [band, venue], ...server }))
     answers.set(...entry);
   if (signedIn) {
-    await phoneDevice.secrets.write('session.1', JSON.stringify({ token: 'token', user: vera }));
-    await storageOf(vera.id).write('account/picked-workspaces', [workspace.id]);
+    await phoneDevice.secrets.write('session.1', JSON.stringify(session));
+    await storageOf(session.user.id).write('account/picked-workspaces', [workspace.id]);
   }
-  await render(<App device={phoneDevice} serverUrl="https://roomtone.example" />);
+  await render(<App device={phoneDevice} serverUrl={serverUrl} />);
 }
 
 /** Hands the running app a link, as the system does. */

@@ -17,6 +17,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 // These have no usable stock mock.
 jest.mock('expo-audio', () => ({
   ...require('../mocks/audioPlayback'),
+  ...require('../mocks/audioPlayer'),
   ...require('../mocks/audioRecording'),
 }));
 jest.mock('expo-crypto', () => require('node:crypto'));
