@@ -21,8 +21,8 @@ export async function uploadFile<Answer>(
     .transfers.upload({ ...upload, url: addressOf(path), headers })
     .catch(() => undefined);
   const body = answer && parseJson(answer.body);
-  if (answer && answer.status >= 400) throw refused(answer.status, body, headers.Authorization);
-  // A Wi-Fi sign-in page answers 200 too, and must not pass for the server's receipt.
-  if (!body) throw new ApiError(UNREACHABLE);
+  // A Wi-Fi sign-in page is neither the server's receipt nor its refusal. A proxy's size limit does count.
+  if (!answer || (!body && answer.status !== 413)) throw new ApiError(UNREACHABLE);
+  if (answer.status >= 400) throw refused(answer.status, body, headers.Authorization);
   return body as Answer;
 }

@@ -25,7 +25,7 @@ export function LevelMeter() {
         Level
       </Text>
       <ProgressBar label="Level" fraction={fraction} color={bar} className="flex-1" />
-      <Text variant="caption" color={ink} className="min-w-12 pl-3 text-right">
+      <Text variant="caption" color={ink} className="min-w-16 pl-2 text-right">
         {word}
       </Text>
     </View>

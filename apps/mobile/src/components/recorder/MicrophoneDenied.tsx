@@ -16,7 +16,7 @@ export function MicrophoneDenied({ onRetry, onUpload }: Record<'onRetry' | 'onUp
       <EmptyNote
         icon="mic-off-outline"
         title="Roomtone can’t hear you"
-        message="Allow the microphone in Settings to record. It is only on while you record a take."
+        message="Allow the microphone in Settings. It is only on while you record."
       />
       <Button label="Open Settings" icon="settings-outline" onPress={showSettings} />
       <Button kind="soft" label="Try again" onPress={onRetry} />

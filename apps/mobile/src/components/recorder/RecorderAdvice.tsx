@@ -9,13 +9,14 @@ import { useMeterStore, useRecorderStore } from '@/stores/recorderStore';
 /** Less room than a long rehearsal needs. */
 const SHORT_OF_ROOM_SEC = 4 * 3600;
 
-function useWarning(): string | undefined {
+function useWarning(compact: boolean): string | undefined {
   const { phase, needsScreen, roomSec = Infinity } = useRecorderStore();
   const tooLoud = useMeterStore(({ levels }) => verdictOn(levels) === 'loud');
   useEffect(() => void checkRoom(), []);
 
   if (phase === 'interrupted') return 'A call or another app paused the recording. Tap Resume to go on.';
-  if (phase === 'recording' && tooLoud)
+  // With no room set aside, this one would shake the screen as it comes and goes. The meter still says it.
+  if (phase === 'recording' && tooLoud && !compact)
     return 'The sound is distorting. Move the phone away from the amps and drums.';
   if (roomSec < SHORT_OF_ROOM_SEC)
     return `This phone is nearly full. It has room for about ${formatLength(roomSec)}.`;
@@ -24,7 +25,7 @@ function useWarning(): string | undefined {
 
 /** The most pressing warning, or else a word of reassurance where there is room for one. */
 export function RecorderAdvice({ compact }: { compact: boolean }) {
-  const warning = useWarning();
+  const warning = useWarning(compact);
   const notice = <Notice tone="waiting" message={warning} />;
   if (compact) return notice;
   return (

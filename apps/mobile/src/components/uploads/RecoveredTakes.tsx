@@ -1,4 +1,4 @@
-import { countOf, formatLength, formatMoment, joinDetails } from '@roomtone/core';
+import { formatLength, formatMoment, joinDetails } from '@roomtone/core';
 import { View } from 'react-native';
 import { Button, Card, IconButton, Row, SectionHeading, SongTile } from '@/components/common';
 import { useRecoveredTakes, type PendingUpload } from '@/hooks/useUploads';
@@ -12,18 +12,11 @@ function RecoveredTake({ take, timeZone }: { take: PendingUpload; timeZone: stri
   const { parts, durationSec, recordedAt } = take;
   return (
     <Card className="gap-1 p-4">
-      <SectionHeading
-        title="Recording recovered"
-        caption="Roomtone closed while it was recording. This is what it captured."
-      />
+      <SectionHeading title="Recording recovered" caption="Roomtone closed before this was saved." />
       <Row
         leading={<SongTile song={parts[0].song} />}
-        title={unsentTitle(take)}
-        caption={joinDetails(
-          formatMoment(recordedAt, timeZone),
-          durationSec && formatLength(durationSec),
-          parts.length > 1 && countOf(parts.length, 'song'),
-        )}
+        title={unsentTitle(take) + (parts.length > 1 ? ` and ${parts.length - 1} more` : '')}
+        caption={joinDetails(formatMoment(recordedAt, timeZone), durationSec && formatLength(durationSec))}
         action={
           <IconButton
             icon={playing ? 'pause' : 'play'}
@@ -44,6 +37,6 @@ function RecoveredTake({ take, timeZone }: { take: PendingUpload; timeZone: stri
 
 /** Offers each recording that a crash or a dead battery cut off. */
 export function RecoveredTakes() {
-  const { id, timeZone } = useBand();
-  return useRecoveredTakes(id).map((take) => <RecoveredTake key={take.id} take={take} timeZone={timeZone} />);
+  const { timeZone } = useBand();
+  return useRecoveredTakes().map((take) => <RecoveredTake key={take.id} take={take} timeZone={timeZone} />);
 }

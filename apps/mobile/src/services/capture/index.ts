@@ -10,7 +10,7 @@ const capture: AccountService = {
   async start(userId) {
     if (liveTake()?.userId !== userId) await saveRecording();
     await loadUnsent(userId);
-    startQueue();
+    startQueue(userId);
   },
 
   stop: stopQueue,

@@ -15,7 +15,7 @@ const LONGEST_WAIT_MS = 5 * 60_000;
 const underWay = new Map<string, AbortController>();
 const waits = new Map<string, ReturnType<typeof setTimeout>>();
 const failures = new Map<string, number>();
-let stopWatching: (() => void) | undefined;
+let running: { userId: string; stopWatching: () => void } | undefined;
 
 const report = (id: string, attempt?: UploadAttempt) => useUploadAttempts.setState({ [id]: attempt });
 
@@ -79,11 +79,11 @@ async function send(take: UnsentTake): Promise<void> {
   }
 }
 
+const isDue = ({ id, userId, stage }: UnsentTake) =>
+  userId === running?.userId && stage === 'queued' && !underWay.has(id) && !waits.has(id);
+
 export function sendNext(): void {
-  if (!stopWatching) return;
-  const due = useUnsentTakes
-    .getState()
-    .filter(({ id, stage }) => stage === 'queued' && !underWay.has(id) && !waits.has(id));
+  const due = useUnsentTakes.getState().filter(isDue);
   for (const take of due.slice(0, AT_ONCE - underWay.size)) void send(take);
 }
 
@@ -106,14 +106,15 @@ export async function cancelUpload(id: string): Promise<void> {
   await held;
 }
 
-export function startQueue(): void {
-  stopWatching ??= onChanceToSend(() => tryAgain([...waits.keys()]));
+export function startQueue(userId: string): void {
+  running?.stopWatching();
+  running = { userId, stopWatching: onChanceToSend(() => tryAgain([...waits.keys()])) };
   sendNext();
 }
 
 export function stopQueue(): void {
-  stopWatching?.();
-  stopWatching = undefined;
+  running?.stopWatching();
+  running = undefined;
   underWay.forEach((control) => control.abort());
   [...waits.keys()].forEach(endWait);
   failures.clear();

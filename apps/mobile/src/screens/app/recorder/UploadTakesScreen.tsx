@@ -76,9 +76,7 @@ export function UploadTakesScreen({ navigation, route }: ScreenProps<'UploadTake
         )
       }
     >
-      {audio.length > 0 && (
-        <Text color="muted">Check each file’s song and date. Tap either to change it.</Text>
-      )}
+      {audio.length > 0 && <Text color="muted">Tap a song or a date to change it.</Text>}
       {refused.map((file) => (
         <RefusedFileCard key={file.id} file={file} />
       ))}
