@@ -48,7 +48,7 @@ test('edits made offline outlive a restart, arrive in order, and lose nobody’s
   await field(page, 'Find or add a song').fill('Van Song');
   await button(page, /^Add “Van Song”/).click();
   await button(page, 'Add 1 song').click();
-  await expect(text(page, 'and 1 song with no length')).toBeVisible();
+  await expect(text(page, '1 song has no length')).toBeVisible();
 
   await ben.delete(`/songs/${paper.id}`);
   await ben.put(`/bands/${band.id}/songs/${harbor.id}`, { ...harbor, body: 'Ben’s words' });

@@ -9,7 +9,7 @@ export function SetStats({ items }: { items: SetItem[] }) {
       <StatCard
         icon="time"
         value={formatClock(durationSec)}
-        label={untimedCount ? `and ${countOf(untimedCount, 'song')} with no length` : 'Running time'}
+        label={untimedCount ? `${countOf(untimedCount, 'song has', 'songs have')} no length` : 'Running time'}
       />
       <StatCard
         icon="musical-notes"

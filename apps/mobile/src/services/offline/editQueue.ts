@@ -6,10 +6,10 @@ import { onChanceToSend } from '../connection';
 import { queryClient, refresh } from '../queryClient';
 import { readEdits } from './editFile';
 import { changeEdits, editOf, useEditStore } from './editStore';
-import { isGone } from './offlineCache';
 import { ownVersions } from './ownVersions';
 import { recordKey, type RecordAddress } from './records';
 import { sendEdits, trySending } from './sendEdits';
+import { isGone } from './verdicts';
 
 const RETRY_EVERY_MS = 20_000;
 

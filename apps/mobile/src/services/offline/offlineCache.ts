@@ -1,15 +1,9 @@
 import type { QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
-import { ApiError, UNREACHABLE } from '@/api/errors';
 import { showError, showToast } from '@/stores/toastStore';
 import type { AccountService } from '../account/accountService';
 import { ACCOUNT, queryClient } from '../queryClient';
 import { keptAnswersOf } from './keptAnswers';
-
-/** Whether our own server, and not something in between, says that a record has been deleted. */
-export const isGone = (error: unknown) =>
-  error instanceof ApiError &&
-  (error.status === 404 || error.status === 410) &&
-  error.message !== UNREACHABLE;
+import { isGone } from './verdicts';
 
 /** Sets the answer of a query that may not have run yet, and keeps it on the phone. */
 export function keepAnswer(queryKey: QueryKey, data: unknown, updatedAt = Date.now()): void {

@@ -1,13 +1,13 @@
 import { NEVER_SAVED } from '@roomtone/core';
-import { isRefusal, type ApiError } from '@/api/errors';
+import type { ApiError } from '@/api/errors';
 import { recordsApi } from '@/api/recordsApi';
 import { showToast } from '@/stores/toastStore';
 import { announceConflict } from './conflicts';
 import type { Edit } from './editFile';
 import { changeEdits, useEditStore } from './editStore';
-import { isGone } from './offlineCache';
 import { ownVersions } from './ownVersions';
 import { acceptSaved, titleOf } from './records';
+import { isGone, isVerdict } from './verdicts';
 
 const currentAccount = () => useEditStore.getState().userId;
 const nextEdit = () => useEditStore.getState().edits.find((edit) => !edit.refusal);
@@ -43,7 +43,7 @@ async function send(sent: Edit): Promise<void> {
     );
     if (overwrote) announceConflict(sent.kind, saved);
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    if (!isVerdict(error)) throw error;
     if (currentAccount() === author) await setAside(sent, error);
   }
 }

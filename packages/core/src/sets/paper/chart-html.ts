@@ -20,11 +20,11 @@ export const setChartOf = (item: SetItem, song: Song): SetChart => ({
  * The page around it sets `--primary`, `--muted` and `--heading`.
  */
 export const CHART_CSS = `
-.chart p { margin: 0; min-height: 1em; line-height: 1.35; white-space: pre-wrap; overflow-wrap: anywhere; break-inside: avoid; }
+.chart p { margin: 0; min-height: 1rem; line-height: 1.375rem; white-space: pre-wrap; overflow-wrap: anywhere; break-inside: avoid; }
 .chart span { display: inline-block; max-width: 100%; }
-.chart b { display: block; padding-top: 0.3em; padding-inline-end: 0.45em; color: var(--primary); font: 700 0.94em/1.2 var(--heading); unicode-bidi: isolate; }
+.chart b { display: block; padding-top: 0.25rem; padding-inline-end: 0.45em; color: var(--primary); font: 700 0.94em/1.25rem var(--heading); unicode-bidi: isolate; }
 .chart b.label, .chart b.invalid { color: var(--muted); }
-.chart .part { color: var(--muted); font: 700 0.72em/1.6 var(--heading); letter-spacing: 0.06em; text-transform: uppercase; break-after: avoid; }
+.chart .part { color: var(--muted); font: 700 0.72em/1.25rem var(--heading); letter-spacing: 0.06em; text-transform: uppercase; break-after: avoid; }
 .chart .bare { break-after: avoid; }
 `;
 
