@@ -44,6 +44,7 @@ test('an admin invites, hands over and leaves; the new admin renames and deletes
   await button(invited, 'Accept').click();
   await expect(tab(invited, 'Rehearse')).toBeVisible();
 
+  await admin.reload();
   await button(admin, 'Leave band').click();
   await button(admin, 'Leave').click();
   await expect(text(admin, 'Make someone else an admin of The Late Ferries first.')).toBeVisible();
@@ -81,7 +82,7 @@ test('a removed member’s phone forgets the band at its next contact', async ({
 
   const member = await open(`/songs/song/${song.id}`, { as: ben, in: band });
   await expect.poll(() => storedOn(member)).toContain('Unreleased');
-  await tab(member, 'Rehearse').click();
+  await member.goto('/rehearse');
   await button(member, /^More for/)
     .first()
     .click();

@@ -1,5 +1,5 @@
 import { formatDay } from '@roomtone/core';
-import { startPoll } from '../apps/server/test/rehearsals/support';
+import { evening, startPoll } from '../apps/server/test/rehearsals/support';
 import { nextMonth, tapDays } from './support/next-month';
 import { button, cutSignal, expect, field, sheet, tab, test, text } from './support/test';
 
@@ -105,6 +105,36 @@ test('days away show while a rehearsal is added, and it can be moved and cancell
   await button(page, 'Cancel rehearsal').click();
   await button(sheet(page), 'Cancel rehearsal').click();
   await expect(text(page, 'Cancelled')).toBeVisible();
+});
+
+test('a member offers two times on one day at the usual place, then deletes the poll', async ({
+  open,
+  world,
+}) => {
+  const vera = await world.person();
+  const band = await world.band(vera);
+  await vera.post(`/bands/${band.id}/rehearsals`, { ...evening(nextMonth(1)), place: 'The Garage' });
+  const page = await open('/new-poll', { as: await world.join(await world.person('Ben'), band), in: band });
+  const day = formatDay(nextMonth(10));
+
+  await expect(field(page, 'Place')).toHaveValue('The Garage');
+  await button(page, 'Next month').click();
+  await tapDays(page, 10);
+  await button(page, `Change ${day}, 7 – 10 pm`).click();
+  await field(sheet(page), 'From').fill('10:00');
+  await field(sheet(page), 'To').fill('13:00');
+  await button(page, 'Add as another slot').click();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await field(page, 'Voting closes').fill(nextMonth(5));
+  await button(page, 'Send poll with 2 slots').click();
+  await expect(page.getByRole('radiogroup').first()).toHaveAccessibleName(`${day}, 10 am – 1 pm`);
+  await expect(text(page, `Vote by ${formatDay(nextMonth(5))}, 6:00 pm`)).toBeVisible();
+
+  await button(page, 'Delete poll').click();
+  await button(page, 'Delete').click();
+  await tab(page, 'Polls').click();
+  await expect(text(page, 'Find a time that works')).toBeVisible();
 });
 
 test('a vote that cannot be sent is taken back, with the reason', async ({ open, world }) => {

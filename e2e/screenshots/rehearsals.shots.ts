@@ -39,6 +39,11 @@ test('polls', async ({ open, cast }) => {
   await shoot(page, 'poll-new');
   await field(page, 'At').scrollIntoViewIfNeeded();
   await shoot(page, 'poll-new-details');
+  await button(page, /^Change /)
+    .last()
+    .click();
+  await field(sheet(page), 'From').fill('18:00');
+  await shoot(page, 'poll-new-slot');
 });
 
 test('a new band, then its poll of 8 members and 20 slots', async ({ open, world, cast }) => {
@@ -62,7 +67,7 @@ test('a new band, then its poll of 8 members and 20 slots', async ({ open, world
 
   for (const person of others) await world.join(person, band);
   const poll = await startPoll(admin, band, {
-    title: 'All the horns, all night'.repeat(5),
+    title: 'All the horns all night '.repeat(5),
     slots: evenings(20),
   });
   const answers = ['yes', 'maybe', 'yes', 'no', 'yes', 'yes', 'maybe'];

@@ -13,6 +13,7 @@ export const useRoster = (workspaceId: string) =>
     queryKey: rosterKey(workspaceId),
     queryFn: () => membersApi.roster(workspaceId),
     meta: { offline: true },
+    refetchInterval: ({ state }) => (state.data?.invites.length ? 10_000 : false),
   });
 
 export const useChangeRole = (workspaceId: string) =>

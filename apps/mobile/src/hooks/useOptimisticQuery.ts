@@ -1,4 +1,5 @@
 import { useMutation, useMutationState, useQuery, type QueryKey } from '@tanstack/react-query';
+import { isRefusal } from '@/api/errors';
 import { queryClient, refresh } from '@/services/queryClient';
 import { showError } from '@/stores/toastStore';
 
@@ -42,5 +43,6 @@ export function useOptimisticQuery<Data, Change>({
     filters: { mutationKey: queryKey, status: 'pending' },
     select: (mutation) => mutation.state.variables as Change,
   });
-  return { data: data && unsaved.reduce<Data>(preview, data), error, refetch, change };
+  const shown = data && !isRefusal(error) ? unsaved.reduce<Data>(preview, data) : undefined;
+  return { data: shown, error, refetch, change };
 }

@@ -28,6 +28,7 @@ export const usePolls = (bandId: string, when: When) =>
     queryKey: [bandId, 'polls', when],
     fetchPage: (cursor) => pollsApi.list(bandId, scheduleQuery(when, cursor)),
     offline: true,
+    pollMs: () => when === 'upcoming' && 60_000,
   });
 
 /** A poll that follows the others' votes; `change` casts the person's own. */

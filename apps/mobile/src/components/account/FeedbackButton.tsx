@@ -10,7 +10,7 @@ function FeedbackForm({ onDone }: { onDone: () => void }) {
   const form = useSchemaForm(newFeedbackSchema, { text: '' }, async (feedback) => {
     await send(feedback);
     onDone();
-    showToast('Thanks! Your idea is on our list.');
+    showToast('Sent. Thanks for the idea!');
   });
   useSheetGuard(form.unsaved);
   return (
@@ -20,7 +20,7 @@ function FeedbackForm({ onDone }: { onDone: () => void }) {
         name="text"
         label="Your idea"
         placeholder="I wish Roomtone could…"
-        hint="It goes with your name and e-mail, so we can ask you more."
+        hint="Sent with your name and e-mail."
         multiline
       />
       <Notice message={form.problem} />

@@ -25,6 +25,7 @@ function InviteForm({ workspace: { id, kind }, onDone }: { workspace: Workspace;
         control={form.control}
         name="email"
         label="E-mail"
+        placeholder="name@example.com"
         hint="They don’t need an account yet."
         {...emailInput}
       />

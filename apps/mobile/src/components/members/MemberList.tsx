@@ -16,10 +16,10 @@ export function MemberList({ workspace, members }: { workspace: Workspace; membe
           <Row
             key={member.id}
             leading={<Avatar id={member.id} name={member.displayName} />}
-            title={member.id === me.id ? `${member.displayName} (you)` : member.displayName}
-            caption={member.email}
+            title={member.displayName}
+            caption={member.id === me.id ? 'You' : member.email}
             trailing={member.role === manager && <Pill label={ROLE_LABELS[manager]} />}
-            chevron={manages}
+            chevron={manages && member.role !== manager}
             onPress={manages ? () => sheet.show(member) : undefined}
           />
         ))}

@@ -1,4 +1,4 @@
-import { formatMoment, joinDetails, type Poll } from '@roomtone/core';
+import { formatMoment, type Poll } from '@roomtone/core';
 import { View } from 'react-native';
 import { Hero, Pill, Text } from '@/components/common';
 import { foreignZone } from '@/components/rehearsals/wording';
@@ -12,22 +12,19 @@ const STATUS = {
 
 export function PollHero({ poll }: { poll: Poll }) {
   const band = useBand();
-  const details = joinDetails(
-    poll.place,
-    poll.status === 'open' && `Vote by ${formatMoment(poll.deadline, band.timeZone)}`,
-  );
   const zone = foreignZone(band);
   return (
-    <Hero className="gap-1">
+    <Hero className="gap-0.5">
       <Text role="heading" variant="heading" color="white">
         {poll.title}
       </Text>
-      {details ? (
+      {poll.place ? <Text color="whiteMuted">{poll.place}</Text> : null}
+      {poll.status === 'open' && (
         <Text variant="caption" color="whiteMuted">
-          {details}
+          Vote by {formatMoment(poll.deadline, band.timeZone)}
         </Text>
-      ) : null}
-      <View className="mt-1.5 flex-row flex-wrap gap-2">
+      )}
+      <View className="mt-2 flex-row flex-wrap gap-2">
         <Pill {...STATUS[poll.status]} />
         <Pill tone="glass" label={`${poll.voterIds.length} of ${poll.memberCount} answered`} />
         {zone ? <Pill tone="glass" icon="globe-outline" label={zone} /> : null}

@@ -8,7 +8,7 @@ import {
   joinDetails,
   type Poll,
 } from '@roomtone/core';
-import { Button, Notice, Sheet } from '@/components/common';
+import { Button, Notice, Sheet, Text } from '@/components/common';
 import { foreignZone } from '@/components/rehearsals/wording';
 import { useSheet } from '@/hooks/useSheet';
 import { useBand } from '@/hooks/useWorkspaces';
@@ -46,6 +46,11 @@ export function PollResults({ poll }: { poll: Poll }) {
         <Notice tone="waiting" icon="hourglass-outline" message={`No answer from ${silent.join(', ')}`} />
       )}
       <PollGrid poll={poll} leader={leader} onSlotPress={sheet.show} />
+      {isManagerOf(band) && !rehearsalId && (
+        <Text variant="caption" color="muted" className="text-center">
+          You can confirm any slot: tap it.
+        </Text>
+      )}
       {opened && (
         <Sheet
           {...sheet.props}

@@ -44,7 +44,7 @@ export function SlotsField({ slots, usualHours, onChange }: SlotsFieldProps) {
 
   function toggle(day: Day) {
     const others = slots.filter((slot) => dayOf(slot) !== day);
-    offer(others.length < slots.length ? others : [...slots, fromWallSlot({ day, ...hours }, timeZone)]);
+    offer(others.length < slots.length ? others : [...slots, fromWallSlot({ ...hours, day }, timeZone)]);
   }
 
   function changeHours(next: Hours) {
@@ -52,7 +52,7 @@ export function SlotsField({ slots, usualHours, onChange }: SlotsFieldProps) {
     offer(
       slots.map((slot) => {
         const { day, from, to } = toWallSlot(slot, timeZone);
-        return from === hours.from && to === hours.to ? fromWallSlot({ day, ...next }, timeZone) : slot;
+        return from === hours.from && to === hours.to ? fromWallSlot({ ...next, day }, timeZone) : slot;
       }),
     );
   }

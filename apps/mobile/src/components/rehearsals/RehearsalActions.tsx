@@ -29,7 +29,7 @@ export function RehearsalActions({ rehearsal }: { rehearsal: Rehearsal }) {
         <Row danger icon="close-circle-outline" title="Cancel rehearsal" onPress={cancel} />
       </RowCard>
       <Sheet {...editor.props} title="Move or edit">
-        <RehearsalForm rehearsal={rehearsal} onDone={editor.close} />
+        <RehearsalForm plan={rehearsal} id={rehearsal.id} onDone={editor.close} />
       </Sheet>
     </>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   dayIn,
+  daysBetween,
   calendarDay,
   formatSlotHours,
   formatTimeSlot,
@@ -17,11 +18,13 @@ export function RehearsalRow({ rehearsal }: { rehearsal: Rehearsal }) {
   const { timeZone } = useBand();
   const day = dayIn(rehearsal.startsAt, timeZone);
   const isOn = !rehearsal.cancelledAt && !hasPassed(rehearsal.endsAt, new Date());
+  const isDistant = Math.abs(daysBetween(dayIn(new Date(), timeZone), day)) > 300;
   return (
     <Row
       leading={<DateTile day={day} solid={isOn} />}
       title={rehearsal.title}
       caption={joinDetails(
+        isDistant && calendarDay(day).format('YYYY'),
         `${calendarDay(day).format('ddd')} ${formatSlotHours(rehearsal, timeZone)}`,
         rehearsal.place,
       )}

@@ -8,6 +8,7 @@ import { useBand } from '@/hooks/useWorkspaces';
 import { RehearsalForm } from './RehearsalForm';
 import { RehearsalRow } from './RehearsalRow';
 import { ShowMore } from './ShowMore';
+import { useUsualPlan } from './useUsualPlan';
 import { foreignZone } from './wording';
 
 const Rows = ({ rehearsals }: { rehearsals: Rehearsal[] }) => (
@@ -23,6 +24,7 @@ export function ScheduleSection() {
   const band = useBand();
   const upcoming = useRehearsals(band.id, 'upcoming');
   const past = useRehearsals(band.id, 'past');
+  const usualPlan = useUsualPlan();
   const adding = useSheet();
   const manages = isManagerOf(band);
 
@@ -31,9 +33,7 @@ export function ScheduleSection() {
       icon="calendar-outline"
       title="No rehearsal planned"
       message={
-        manages
-          ? 'Add one, or let the band pick a time in a poll.'
-          : 'Suggest a few times and let the band vote.'
+        manages ? 'Add one, or find a time with a poll.' : 'Suggest a few times and let the band vote.'
       }
       action={
         manages
@@ -86,7 +86,7 @@ export function ScheduleSection() {
         </>
       ) : null}
       <Sheet {...adding.props} title="New rehearsal" caption="The band gets an e-mail with a calendar file.">
-        <RehearsalForm onDone={adding.close} />
+        <Loaded query={usualPlan}>{(plan) => <RehearsalForm plan={plan} onDone={adding.close} />}</Loaded>
       </Sheet>
     </View>
   );

@@ -27,7 +27,7 @@ export function InviteCard({ invite: { id, workspace, role, inviterName } }: { i
       <Row
         leading={<Avatar id={workspace.id} name={workspace.name} />}
         title={workspace.name}
-        caption={`${inviterName || 'Someone'} invited you to this ${workspace.kind} as ${ROLE_PHRASES[role]}`}
+        caption={`${inviterName || 'Someone'} invited you as ${ROLE_PHRASES[role]}`}
       />
       <View className="flex-row gap-3">
         <Button kind="soft" label="Decline" onPress={turnDown} />

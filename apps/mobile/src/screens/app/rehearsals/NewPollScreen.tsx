@@ -2,15 +2,20 @@ import {
   addDays,
   countOf,
   dayIn,
+  formatMoment,
   momentAt,
   newPollSchema,
   suggestPollDeadline,
+  toWallSlot,
+  type Poll,
+  type RehearsalPlan,
   type TimeSlot,
 } from '@roomtone/core';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Button, FormField, Notice, SectionHeading } from '@/components/common';
+import { Button, FormField, Notice, SectionHeading, Text } from '@/components/common';
 import { BackHeader, Screen } from '@/components/layout';
+import { LoadedScreen } from '@/components/layout/LoadedScreen';
 import { DeadlineField } from '@/components/polls/DeadlineField';
 import { SlotsField } from '@/components/polls/SlotsField';
 import { useUsualPlan } from '@/components/rehearsals/useUsualPlan';
@@ -20,19 +25,15 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useBand } from '@/hooks/useWorkspaces';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>) {
+function PollForm({ usual, onCreated }: { usual: RehearsalPlan; onCreated: (poll: Poll) => void }) {
   const band = useBand();
   const { timeZone } = band;
-  const { place, hours } = useUsualPlan(band);
   const create = useCreatePoll(band.id);
   const inTwoDays = momentAt(addDays(dayIn(new Date(), timeZone), 2), '18:00', timeZone).toISOString();
   const form = useSchemaForm(
     newPollSchema,
-    { title: 'Rehearsal', place, slots: [], deadline: inTwoDays },
-    async (draft) => {
-      const poll = { screen: 'Poll', params: { pollId: (await create(draft)).id }, initial: false } as const;
-      navigation.popTo('Home', { screen: 'Tabs', params: { screen: 'RehearseTab', params: poll } });
-    },
+    { title: usual.title, place: usual.place, slots: [], deadline: inTwoDays },
+    (draft) => create(draft).then(onCreated),
   );
   const { field: slots } = useController({ control: form.control, name: 'slots' });
   const { field: deadline } = useController({ control: form.control, name: 'deadline' });
@@ -50,13 +51,18 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>) {
     deadline.onChange(moment);
   }
 
-  // The form is longer than the screen, so whatever stops it also shows by the button.
+  // The form is longer than the screen, so its deadline and whatever stops it also show by the button.
   const slotProblem = errors.slots?.message ?? errors.slots?.find?.(Boolean)?.endsAt?.message;
   const footer = (
     <>
       <Notice
         message={form.problem ?? slotProblem ?? (errors.title ?? errors.place ?? errors.deadline)?.message}
       />
+      {slots.value.length > 0 && (
+        <Text variant="caption" color="muted" className="-my-1 text-center">
+          Voting closes {formatMoment(deadline.value, timeZone)}
+        </Text>
+      )}
       <Button
         label={slots.value.length > 1 ? `Send poll with ${countOf(slots.value.length, 'slot')}` : 'Send poll'}
         onPress={form.submit}
@@ -67,10 +73,23 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>) {
   return (
     <Screen header={<BackHeader title="New poll" />} footer={footer}>
       <SectionHeading large title="When could you play?" caption="Set the hours, then tap the days." />
-      <SlotsField slots={slots.value} usualHours={hours} onChange={changeSlots} />
+      <SlotsField slots={slots.value} usualHours={toWallSlot(usual, timeZone)} onChange={changeSlots} />
       <FormField control={form.control} name="title" label="Title" selectTextOnFocus />
       <FormField control={form.control} name="place" label="Place" icon="location-outline" />
       <DeadlineField value={deadline.value} onChange={pickDeadline} error={errors.deadline?.message} />
     </Screen>
+  );
+}
+
+export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>) {
+  function open({ id }: Poll) {
+    const params = { screen: 'Poll', params: { pollId: id }, initial: false } as const;
+    navigation.popTo('Home', { screen: 'Tabs', params: { screen: 'RehearseTab', params } });
+  }
+
+  return (
+    <LoadedScreen query={useUsualPlan()}>
+      {(usual) => <PollForm usual={usual} onCreated={open} />}
+    </LoadedScreen>
   );
 }
