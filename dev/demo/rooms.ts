@@ -22,6 +22,7 @@ const describe = ([name, address, city, capacity, lat, lng, description]: Room) 
     .replace(/^the |\W/g, '')}.example`,
 });
 
+// Invented rooms in real towns.
 // prettier-ignore
 const ROOMS: Room[] = [
   ['The Lantern Room', '41 Wharf Street', 'Providence', 150, 41.8183, -71.4012, 'A former chandlery by the river, with a low stage, a warm PA and a crowd that listens. We book folk, indie and soul, and split the door 80/20.'],
@@ -39,7 +40,8 @@ const ROOMS: Room[] = [
   ['Wren’s Taproom', '8 Cordage Park', 'Plymouth', 95, 41.9584, -70.6673, 'A brewery with a corner stage, and a yard in summer.'],
 ];
 
-/** Invented rooms in real towns: the demo's own, six more that take requests, and six that nobody has claimed. */
-export const [LANTERN_LISTING, ...OTHER_LISTINGS] = ROOMS.map(describe);
-export const STAFFED_LISTINGS = OTHER_LISTINGS.slice(0, 6);
-export const UNCLAIMED_LISTINGS = OTHER_LISTINGS.slice(6);
+const [lantern, ...others] = ROOMS.map(describe);
+
+export const LANTERN_LISTING = lantern;
+export const STAFFED_LISTINGS = others.slice(0, 6);
+export const UNCLAIMED_LISTINGS = others.slice(6);

@@ -7,9 +7,6 @@
 h1 {
   font-size: clamp(1.25rem, 5vw, 1.625rem);
 }
-[autofocus]:focus-visible {
-  outline: 0;
-}
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
