@@ -9,31 +9,44 @@ export const FERRIES_SONGS = [
 [G] [D/F#] [Em] [C] [x2]
 
 [Verse 1]
-We [G]missed the boat by a [D/F#]minute or two
-So we [Em]sat on the wall with a [C]coffee and the view
-You [G]counted the cranes and I [D/F#]counted the change
-And the [Am7]gulls did the [C]talking till it [D]started to rain
+We [G]missed the boat
+by a [D/F#]minute or two
+So we [Em]sat on the wall
+with a [C]coffee and the view
+You [G]counted the cranes
+and I [D/F#]counted the change
+And the [Am7]gulls did the [C]talking
+till it [D]started to rain
 
 [Chorus]
 Leave the [C]harbor lights [G]on for me
-I'm a [Em]long way out but I can [D]nearly see
-The [C]green and the red and the [G/B]road back [Em]home
+I'm a [Em]long way out
+but I can [D]nearly see
+The [C]green and the red
+and the [G/B]road back [Em]home
 Leave the [C]harbor [D]lights [G]on
 
 [Verse 2]
-The [G]timetable's faded, the [D/F#]kiosk is shut
-There's a [Em]radio on in the [C]ticket man's hut
-He [G]says there's another at a [D/F#]quarter to one
-If the [Am7]fog doesn't [C]thicken and the [D]engine will run
+The [G]timetable's faded,
+the [D/F#]kiosk is shut
+There's a [Em]radio on
+in the [C]ticket man's hut
+He [G]says there's another
+at a [D/F#]quarter to one
+If the [Am7]fog doesn't [C]thicken
+and the [D]engine will run
 
 [Bridge]
 [Em]All of the hours we [Bm]wasted in line
-[Cadd9]I wouldn't trade them for [Dsus4]being on [D]time
+[Cadd9]I wouldn't trade them
+for [Dsus4]being on [D]time
 
 [Chorus]
 Leave the [C]harbor lights [G]on for me
-I'm a [Em]long way out but I can [D]nearly see
-The [C]green and the red and the [G/B]road back [Em]home
+I'm a [Em]long way out
+but I can [D]nearly see
+The [C]green and the red
+and the [G/B]road back [Em]home
 [N.C.]Leave the [C]harbor [D]lights [G]on`,
   },
   {
@@ -41,19 +54,25 @@ The [C]green and the red and the [G/B]road back [Em]home
     bpm: 84,
     durationSec: 321,
     body: `[Verse 1]
-[Em]Mud on the mooring, [Cmaj7]salt on the door
+[Em]Mud on the mooring,
+[Cmaj7]salt on the door
 [G]Nobody hurries down [D]here any more
-[Em]Chalk on the piling where the [Cmaj7]water has been
+[Em]Chalk on the piling
+where the [Cmaj7]water has been
 [Am7]Six hours out and [B7]six hours in
 
 [Chorus]
 [C]Slow [G]tide, [D]take your [Em]time
-[C]Lift what's [G]yours and [B7]leave what's [Em]mine
+[C]Lift what's [G]yours
+and [B7]leave what's [Em]mine
 
 [Verse 2]
-[Em]I left a ladder a[Cmaj7]gainst the sea wall
-[G]In case you were thinking of [D]coming at all
-[Em]The kettle is on and the [Cmaj7]evening is thin
+[Em]I left a ladder
+a[Cmaj7]gainst the sea wall
+[G]In case you were thinking
+of [D]coming at all
+[Em]The kettle is on
+and the [Cmaj7]evening is thin
 [Am7]Six hours out and [B7]six hours [Em]in`,
   },
   {
@@ -67,9 +86,12 @@ The [C]green and the red and the [G/B]road back [Em]home
 And the [G]diner's [A]long been [D]sold
 
 [Chorus]
-But [G]paper maps don't [D]tell you when to [A]turn
-[G]Every wrong way's [Bm]one more town you [A]learn
-So [G]spread it on the [A]hood and pick a [D]line`,
+But [G]paper maps don't
+[D]tell you when to [A]turn
+[G]Every wrong way's
+[Bm]one more town you [A]learn
+So [G]spread it on the [A]hood
+and pick a [D]line`,
   },
   {
     title: 'Night Bus',
@@ -79,9 +101,12 @@ So [G]spread it on the [A]hood and pick a [D]line`,
 [A] [A] [D] [E] [x4]
 
 [Verse 1]
-[A]Amp on my knees and a [D]snare in the aisle
-[F#m]Driver's been yawning for [E]over a mile
-[A]Nurse going on and a [D]cook coming off
+[A]Amp on my knees
+and a [D]snare in the aisle
+[F#m]Driver's been yawning
+for [E]over a mile
+[A]Nurse going on
+and a [D]cook coming off
 [F#m]Somebody's chips and [E]somebody's cough
 
 [Chorus]
@@ -121,16 +146,20 @@ I [D]sink or [G]swim`,
     body: `[Verse 1]
 I am a [Am]poor wayfaring stranger
 Traveling [Dm]through this world of [Am]woe
-There is no [Am]sickness, toil or danger
+There is no [Am]sickness,
+toil or danger
 In that bright [Dm]land to [E7]which I [Am]go`,
   },
   {
     title: 'Borrowed Coat',
     bpm: 96,
     body: `[Verse 1]
-There's a [Bb]ticket in the pocket from a [F/A]film I never saw
-And a [Gm]button hanging on for dear [Eb]life
-I'll re[Bb]turn it in the spring, or at the [F]first sign of a [Eb]thaw [F] [Bb]`,
+There's a [Bb]ticket in the pocket
+from a [F/A]film I never saw
+And a [Gm]button hanging on
+for dear [Eb]life
+I'll re[Bb]turn it in the spring,
+or at the [F]first sign of a [Eb]thaw [F] [Bb]`,
   },
 ];
 
@@ -141,24 +170,30 @@ export const ORCHARD_SONGS = [
     durationSec: 254,
     body: `[Verse 1]
 [F]Nobody picked us, we [Am7]came down alone
-[Bb]Soft in the grass by the [C]boundary stone
-[Dm]Sweeter for all of the [Bb]bruises we [C]wear [F]`,
+[Bb]Soft in the grass
+by the [C]boundary stone
+[Dm]Sweeter for all
+of the [Bb]bruises we [C]wear [F]`,
   },
   {
     title: 'Frost Warning',
     bpm: 118,
     durationSec: 203,
     body: `[Verse 1]
-[Bm]Light every burner and [G]wake up the hands
-[D]Thirty-one degrees on the [A]low-lying lands
-[Em]Stay with the blossom till [F#7]quarter past [Bm]five`,
+[Bm]Light every burner
+and [G]wake up the hands
+[D]Thirty-one degrees
+on the [A]low-lying lands
+[Em]Stay with the blossom
+till [F#7]quarter past [Bm]five`,
   },
   {
     title: 'Ladder to the Moon',
     bpm: 68,
     durationSec: 312,
     body: `[Verse 1]
-[E]Three rungs short and the [G#m]branch bending low
+[E]Three rungs short
+and the [G#m]branch bending low
 [A]Hold it steady, I'm [B]not letting [E]go`,
   },
 ];

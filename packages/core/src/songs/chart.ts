@@ -49,7 +49,7 @@ function intoWords(pieces: ChartPiece[]): ChartWord[] {
   return words;
 }
 
-function layOutLine(line: string): ChartLine {
+export function layOutChartLine(line: string): ChartLine {
   const heading = headingOf(line);
   if (heading) return { kind: 'heading', text: heading };
   const [lead = '', ...rest] = line.replace(/\s/g, ' ').trimEnd().split(BRACKETED);
@@ -60,7 +60,7 @@ function layOutLine(line: string): ChartLine {
 }
 
 /** A chart's text as the app, the share page and the PDF draw it. */
-export const layOutChart = (body: string): ChartLine[] => body.split('\n').map(layOutLine);
+export const layOutChart = (body: string): ChartLine[] => body.split('\n').map(layOutChartLine);
 
 /** What a chart holds in brackets that is neither a chord nor a label, each once. */
 export function invalidChords(body: string): string[] {

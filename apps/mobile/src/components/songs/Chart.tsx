@@ -1,9 +1,7 @@
-import { layOutChart, transposeChart } from '@roomtone/core';
-import { memo } from 'react';
+import { transposeChart } from '@roomtone/core';
 import { View } from 'react-native';
+import { USUAL_CHART_SETTINGS } from '@/stores/chartSettingsStore';
 import { ChartLineView } from './ChartLineView';
-
-export const CHART_FONT_SIZE = 18;
 
 interface ChartProps {
   body: string;
@@ -14,17 +12,18 @@ interface ChartProps {
 }
 
 /** Lyrics with each chord above its syllable. It does not scroll by itself. */
-export const Chart = memo(function Chart({
+export function Chart({
   body,
   songKey = null,
   steps = 0,
-  fontSize = CHART_FONT_SIZE,
+  fontSize = USUAL_CHART_SETTINGS.fontSize,
 }: ChartProps) {
+  const lines = transposeChart(body, songKey, steps).split('\n');
   return (
     <View role="group" aria-label="Chords and lyrics">
-      {layOutChart(transposeChart(body, songKey, steps)).map((line, at) => (
-        <ChartLineView key={at} line={line} fontSize={fontSize} />
+      {lines.map((typed, at) => (
+        <ChartLineView key={at} typed={typed} fontSize={fontSize} />
       ))}
     </View>
   );
-});
+}

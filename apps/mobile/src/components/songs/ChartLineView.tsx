@@ -1,8 +1,12 @@
-import type { ChartLine, ChartMark } from '@roomtone/core';
+import { layOutChartLine, type ChartMark } from '@roomtone/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common';
+import { useColors } from '@/theme/ThemeScope';
 
 const MARK_COLORS = { chord: 'primary', label: 'muted', invalid: 'bad' } as const;
+/** What wraps is indented, so that a singer can tell it from a new line. */
+const HANG = 14;
 
 // Plain styles, not classes: a long chart has thousands of these views.
 const styles = StyleSheet.create({
@@ -16,51 +20,70 @@ const sized = (fontSize: number, leading: number) => ({
 });
 
 /** Phones give a plain space no width at the end of a text, nor an empty text any height. */
-const withHardSpaces = (text: string) => text.replaceAll(' ', '\u00a0') || '\u00a0';
+const withHardSpaces = (text: string) =>
+  text.replace(/ +$/, (spaces) => '\u00a0'.repeat(spaces.length)) || '\u00a0';
+
+const Lyrics = memo(function Lyrics({ text, fontSize }: { text: string; fontSize: number }) {
+  return <Text style={sized(fontSize, 1.4)}>{text}</Text>;
+});
 
 function Mark({ mark, fontSize }: { mark: ChartMark; fontSize: number }) {
+  const { badSoft } = useColors();
   return (
     <Text
       variant="strong"
       color={MARK_COLORS[mark.kind]}
-      className={mark.kind === 'invalid' ? 'rounded bg-badSoft px-1 underline' : undefined}
-      style={[sized(fontSize * 0.94, 1.25), { marginRight: fontSize * 0.4, marginTop: fontSize * 0.3 }]}
+      style={[
+        sized(fontSize * 0.94, 1.25),
+        { marginRight: fontSize * 0.4, marginTop: fontSize * 0.35 },
+        mark.kind === 'invalid' && { backgroundColor: badSoft, textDecorationLine: 'underline' },
+      ]}
     >
       {mark.text}
     </Text>
   );
 }
 
-export function ChartLineView({ line, fontSize }: { line: ChartLine; fontSize: number }) {
-  const lyrics = sized(fontSize, 1.4);
-
+/** One line of a chart, drawn again only when its own text changes. */
+export const ChartLineView = memo(function ChartLineView({
+  typed,
+  fontSize,
+}: {
+  typed: string;
+  fontSize: number;
+}) {
+  const line = layOutChartLine(typed);
   if (line.kind === 'heading') {
     return (
       <Text
         variant="strong"
         color="muted"
         className="uppercase tracking-wider"
-        style={sized(Math.max(12, fontSize * 0.68), 1.6)}
+        style={sized(Math.max(12, fontSize * 0.68), 1.8)}
       >
         {line.text}
       </Text>
     );
   }
   if (line.kind === 'plain') {
-    return line.text ? <Text style={lyrics}>{line.text}</Text> : <View style={{ height: fontSize }} />;
+    return line.text ? (
+      <Lyrics text={line.text} fontSize={fontSize} />
+    ) : (
+      <View style={{ height: fontSize }} />
+    );
   }
   return (
-    <View style={styles.run}>
+    <View style={[styles.run, { paddingLeft: HANG, columnGap: line.hasLyrics ? 0 : fontSize / 2 }]}>
       {line.words.map((word, wordAt) => (
-        <View key={wordAt} style={styles.run}>
+        <View key={wordAt} style={wordAt ? styles.run : [styles.run, { marginLeft: -HANG }]}>
           {word.map(({ mark, text }, pieceAt) => (
             <View key={pieceAt} style={styles.piece}>
               {mark && <Mark mark={mark} fontSize={fontSize} />}
-              {line.hasLyrics && <Text style={lyrics}>{withHardSpaces(text)}</Text>}
+              {line.hasLyrics && <Lyrics text={withHardSpaces(text)} fontSize={fontSize} />}
             </View>
           ))}
         </View>
       ))}
     </View>
   );
-}
+});

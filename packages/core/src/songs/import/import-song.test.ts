@@ -41,6 +41,7 @@ test.each([
   ['clean', SHEET],
   ['Windows line ends and a byte order mark', `\ufeff${SHEET.replaceAll('\n', '\r\n')}`],
   ['old Mac line ends', SHEET.replaceAll('\n', '\r')],
+  ['double spacing', SHEET.replaceAll('\n', '\n\n')],
   ['tabs', SHEET.replace(/ {4,8}/g, '\t')],
   ['non-breaking spaces', SHEET.replaceAll(' ', '\u00a0')],
   ['sharp and flat signs', SHEET.replaceAll('#', '♯').replaceAll('Bb', 'B♭')],

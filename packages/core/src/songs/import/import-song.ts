@@ -29,6 +29,12 @@ const tidyLines = (text: string) =>
         .trimEnd(),
     );
 
+/** Text copied from a web page can have an empty line after every line. */
+function singleSpaced(lines: string[]): string[] {
+  const doubled = !lines.some((line, at) => line && lines[at + 1]);
+  return doubled ? lines.filter((line, at) => line || !lines[at - 1]) : lines;
+}
+
 /** Whether text is ChordPro or has chords above its lyrics, and so is not yet a chart. */
 export const needsImporting = (text: string) => hasDirectives(text) || tidyLines(text).some(chordsOfLine);
 
@@ -48,7 +54,7 @@ function refuseWhatIsNoChart(text: string): void {
  */
 export function importSong(text: string, knownTitle?: string): ImportedSong {
   refuseWhatIsNoChart(text);
-  const source = tidyLines(text);
+  const source = singleSpaced(tidyLines(text));
   const chordPro = hasDirectives(source.join('\n')) ? readChordPro(source) : { details: {}, lines: source };
   const known = { ...(knownTitle ? { title: knownTitle } : {}), ...chordPro.details };
   const { details, lines } = readTitleBlock(chordPro.lines.flatMap(liftSectionName), known);

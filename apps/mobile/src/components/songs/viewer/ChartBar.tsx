@@ -6,7 +6,7 @@ import { useSheet } from '@/hooks/useSheet';
 import { shadows } from '@/theme/tokens';
 import { ChartSettingsSheet, SpeedStepper } from './ChartSettingsSheet';
 
-/** Below this width, six targets of 44 points need part of the gutter. */
+/** Below this width, the speed is left to the sheet. */
 const NARROW = 360;
 
 function Transposer({
@@ -52,7 +52,7 @@ export function ChartBar({ song, scrolling, onScrolling, ...controls }: ChartBar
   const { width } = useWindowDimensions();
   return (
     <View
-      className={`min-h-16 flex-row items-center justify-between rounded-full bg-card px-2.5 ${width < NARROW ? '-mx-4' : ''}`}
+      className="min-h-16 flex-row items-center justify-between rounded-full bg-card px-2.5"
       style={shadows.floating}
     >
       {scrolling ? (
@@ -61,7 +61,7 @@ export function ChartBar({ song, scrolling, onScrolling, ...controls }: ChartBar
         written !== null && <Transposer written={written} {...controls} onCapo={sheet.show} />
       )}
       <IconButton icon="text" label="Text size" ground="soft" iconSize={20} onPress={sheet.show} />
-      {!scrolling && (
+      {!scrolling && width >= NARROW && (
         <Touchable onPress={sheet.show} className="min-h-11 min-w-11 items-center justify-center">
           <Text
             variant="caption"

@@ -5,6 +5,7 @@ import { EmptyNote, Segments } from '@/components/common';
 import { SongHistory } from '@/components/gigs/SongHistory';
 import { Dock } from '@/components/layout/Dock';
 import { EditNotices } from '@/components/offline/EditNotices';
+import { RecordHero } from '@/components/recorder/RecordHero';
 import { SongTakes } from '@/components/takes/SongTakes';
 import type { ChartControls } from '@/hooks/useChartSettings';
 import { AutoScrollView } from '../AutoScrollView';
@@ -55,6 +56,7 @@ export function SongViewer({ song, controls, onEdit }: SongViewerProps) {
           <EditNotices kind="song" record={song} />
           <Segments options={PARTS} value={part} onChange={show} />
           {part === 'chart' && chart}
+          {part === 'recordings' && <RecordHero songId={song.id} />}
           {part === 'recordings' && <SongTakes songId={song.id} />}
           {part === 'history' && <SongHistory songId={song.id} />}
         </View>
