@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The fault tests mostly wait, so even two cores keep more workers busy.
+    maxWorkers: 4,
     projects: [
       {
         test: {

@@ -26,7 +26,7 @@ export function Segments<Value extends string>({ options, value, onChange, inset
             className="shrink grow py-1"
           >
             <View
-              className={`min-h-9 flex-row items-center justify-center gap-1 rounded-field px-2 ${chosen ? 'bg-accent' : ''}`}
+              className={`min-h-9 flex-row items-center justify-center gap-1 rounded-field px-0.5 ${chosen ? 'bg-accent' : ''}`}
             >
               <Text variant="label" color={chosen ? 'primary' : 'muted'} numberOfLines={1} className="shrink">
                 {option.label}
