@@ -31,6 +31,9 @@ test('a band’s gigs', async ({ open, cast }) => {
   await shoot(page, 'gig-bill');
   await tab(page, 'Comments').click();
   await shoot(page, 'gig-comments');
+  await button(page, 'Back').click();
+  await tab(page, 'Past').click();
+  await shoot(page, 'gigs-past');
 });
 
 test('a venue’s gigs', async ({ open, cast, mailTo }) => {
@@ -51,6 +54,9 @@ test('a venue’s gigs', async ({ open, cast, mailTo }) => {
   const { printUrl } = await cast.sam.get(`/gigs/${(await headlineGig(cast)).id}`);
   const printable = await open(printUrl);
   await shoot(printable, 'advance-page', { fullPage: true });
+  await printable.emulateMedia({ media: 'print' });
+  await printable.setViewportSize({ width: 720, height: 960 });
+  await printable.screenshot({ path: 'screenshots/advance-page.print.png', fullPage: true });
   const mail = await open('about:blank');
   await mail.setContent((await mailTo(cast.sam.user.email, /^The Late Ferries sent/)).html);
   await shoot(mail, 'advance-mail');

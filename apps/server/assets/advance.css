@@ -76,6 +76,9 @@
   body {
     font-size: 10pt;
   }
+  .pill {
+    border: 1px solid;
+  }
   .plot {
     max-height: 75mm;
   }

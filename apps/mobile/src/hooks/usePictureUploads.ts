@@ -2,7 +2,7 @@ import type { Picture } from '@roomtone/core';
 import { useRef, useState } from 'react';
 import { pickPictures, uploadPicture, type PickedPicture } from '@/services/pictures';
 
-export interface PictureUpload {
+interface PictureUpload {
   file: PickedPicture;
   fraction: number;
   error?: unknown;

@@ -21,3 +21,10 @@ export const ACT: Resource = {
     SELECT coalesce(band_id, venue_id, own_band_id)
     FROM gig_acts JOIN gigs ON gigs.id = gig_id WHERE gig_acts.id = ${id}`,
 };
+
+/** A place on a bill, held only by who runs the gig. */
+export const HOSTED_ACT: Resource = {
+  name: 'hostedAct',
+  holders: (id) => sql`
+    SELECT coalesce(venue_id, own_band_id) FROM gig_acts JOIN gigs ON gigs.id = gig_id WHERE gig_acts.id = ${id}`,
+};

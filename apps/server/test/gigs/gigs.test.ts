@@ -52,6 +52,7 @@ describe('a gig', () => {
     for (const [changes, subject] of [
       [{ status: 'confirmed' }, /^Gig confirmed/],
       [{ date: inDays(31) }, /^Gig moved/],
+      [{ doorsAt: '20:00' }, /^New doors time/],
       [{ status: 'cancelled' }, /^Gig cancelled/],
     ]) {
       await owner.patch(`/gigs/${gig.id}`, changes);
@@ -73,6 +74,7 @@ describe('a gig', () => {
     expect(await statusOf(owner, 'PATCH', `${bill}/${actId}`, { name: 'Renamed' })).toBe(400);
     expect(await statusOf(owner, 'PATCH', `${bill}/${elsewhere.actId}`, { setMinutes: 5 })).toBe(404);
     expect(await statusOf(owner, 'DELETE', `${bill}/${elsewhere.actId}`)).toBe(404);
+    expect(await statusOf(owner, 'PUT', bill, { actIds: [elsewhere.actId] })).toBe(403);
     await owner.delete(`${bill}/${actId}`);
     await server.mailer.latest(musician.user.email, /^Off the bill/);
     expect(await statusOf(musician, 'GET', `/gigs/${gig.id}`)).toBe(403);

@@ -4,10 +4,9 @@ import { setSummarySchema } from '../sets/set-list';
 import { advanceSchema } from './advance';
 
 export const MAX_ACTS = 30;
-export const MAX_SET_MINUTES = 480;
+const MAX_SET_MINUTES = 480;
 
-export const advanceStateSchema = z.enum(['unsent', 'sent', 'changed']);
-export type AdvanceState = z.infer<typeof advanceStateSchema>;
+const advanceStateSchema = z.enum(['unsent', 'sent', 'changed']);
 
 export const billedActSchema = z.object({
   id: z.string(),

@@ -3,10 +3,9 @@ import { formatDay, gigStatusChoices, type Gig, type GigStatus } from '@roomtone
 import { IconButton, MenuSheet, Sheet, type MenuItem } from '@/components/common';
 import { useChangeGig, useRemoveGig } from '@/hooks/useGigs';
 import { useSheet } from '@/hooks/useSheet';
-import { describeRefunds } from '@/hooks/useTickets';
 import { searchInMaps } from '@/services/places';
-import { confirm } from '@/stores/confirmStore';
 import { GigForm } from './GigForm';
+import { confirmDeleting, confirmStatus } from './gigQuestions';
 
 const STATUS_ITEMS: Record<GigStatus, Omit<MenuItem, 'onPress'>> = {
   played: { title: 'Mark as played', icon: 'musical-notes-outline' },
@@ -14,29 +13,6 @@ const STATUS_ITEMS: Record<GigStatus, Omit<MenuItem, 'onPress'>> = {
   hold: { title: 'Put on hold', icon: 'pause-circle-outline' },
   cancelled: { title: 'Cancel gig', icon: 'close-circle-outline', danger: true },
 };
-
-async function confirmCancelling(gig: Gig): Promise<boolean> {
-  const ahead = gig.venueId
-    ? 'The acts get an e-mail, and the night is free again.'
-    : 'It stays in your list, marked as cancelled.';
-  const consequence = gig.status === 'played' ? 'Its songs will no longer count as played.' : ahead;
-  const refunds = gig.venueId ? await describeRefunds(gig.id) : '';
-  return confirm({
-    title: 'Cancel this gig?',
-    message: `${consequence} ${refunds}`.trim(),
-    action: 'Cancel gig',
-    cancel: 'Keep gig',
-    destructive: true,
-  });
-}
-
-const confirmDeleting = () =>
-  confirm({
-    title: 'Delete this gig?',
-    message: 'Its advance, its comments and its place in your play history go with it.',
-    action: 'Delete',
-    destructive: true,
-  });
 
 export function GigMenu({ gig }: { gig: Gig }) {
   const navigation = useNavigation();
@@ -51,7 +27,7 @@ export function GigMenu({ gig }: { gig: Gig }) {
     ...STATUS_ITEMS[status],
     caption: status === 'cancelled' && gig.status === 'played' ? 'If the show did not happen' : undefined,
     async onPress() {
-      if (status !== 'cancelled' || (await confirmCancelling(gig))) await change({ status });
+      if (await confirmStatus(gig, status)) await change({ status });
     },
   });
 

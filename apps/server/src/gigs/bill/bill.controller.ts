@@ -6,8 +6,9 @@ import {
   type ActChanges,
   type ActFields,
   type BillOrder,
+  type Workspace,
 } from '@roomtone/core';
-import { Id, Me, Member, type Caller } from '../../access/rules';
+import { Id, Me, Member, MyWorkspace, type Caller } from '../../access/rules';
 import { ReturnsNothing } from '../../http/openapi';
 import { GigsService } from '../gigs.service';
 import { HOSTED_GIG } from '../resources';
@@ -30,8 +31,12 @@ export class BillController {
   @Put()
   @Member(HOSTED_GIG)
   @ReturnsNothing()
-  reorder(@Id() gigId: string, @Body({ schema: billOrderSchema }) { actIds }: BillOrder) {
-    return this.bill.reorder(gigId, actIds);
+  reorder(
+    @Id() gigId: string,
+    @MyWorkspace() host: Workspace,
+    @Body({ schema: billOrderSchema }) { actIds }: BillOrder,
+  ) {
+    return this.bill.reorder(gigId, host.id, actIds);
   }
 
   @Patch(':actId')

@@ -1,10 +1,12 @@
 import { ConflictException, Injectable, NotFoundException } from '@nestjs/common';
 import type { ActChanges } from '@roomtone/core';
+import { Access } from '../../access/access';
 import { Database } from '../../database/database';
 import { invalidField, NOT_FOUND } from '../../http/errors';
 import { Mail } from '../../mail/mail';
 import { offTheBillLetter } from '../gig.letters';
 import { GigsRepository, type GigRecord } from '../gigs.repository';
+import { HOSTED_ACT } from '../resources';
 import { BillRepository } from './bill.repository';
 
 function actOn(gig: GigRecord, actId: string) {
@@ -17,13 +19,15 @@ function actOn(gig: GigRecord, actId: string) {
 export class BillService {
   constructor(
     private readonly db: Database,
+    private readonly access: Access,
     private readonly mail: Mail,
     private readonly gigs: GigsRepository,
     private readonly bill: BillRepository,
   ) {}
 
-  reorder(gigId: string, actIds: string[]): Promise<void> {
-    return this.db.transaction(async () => {
+  async reorder(gigId: string, hostId: string, actIds: string[]): Promise<void> {
+    for (const id of actIds) await this.access.existsIn(hostId, HOSTED_ACT, id);
+    await this.db.transaction(async () => {
       await this.gigs.lock(gigId);
       await this.bill.reorder(gigId, actIds);
     });

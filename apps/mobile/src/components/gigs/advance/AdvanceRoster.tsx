@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayIn, formatDay, nameAdvanceParts, type Act, type Gig } from '@roomtone/core';
-import { openURL } from 'expo-linking';
-import { useWindowDimensions } from 'react-native';
+import { Linking, useWindowDimensions } from 'react-native';
 import { Avatar, EmptyNote, Pill, Row, RowCard, type Tone } from '@/components/common';
 
 function progressOf(
@@ -60,7 +59,7 @@ export function AdvanceRoster({ gig }: { gig: Gig }) {
           caption="Every act on one page"
           chevron
           role="link"
-          onPress={() => openURL(printUrl)}
+          onPress={() => Linking.openURL(printUrl)}
         />
       )}
     </RowCard>

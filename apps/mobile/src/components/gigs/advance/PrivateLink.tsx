@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Button, Card, IconButton, Row } from '@/components/common';
 import { useRevokeGigLink } from '@/hooks/useGigs';
 import { confirm } from '@/stores/confirmStore';
@@ -28,7 +27,7 @@ export function PrivateLink({ gigId, url }: { gigId: string; url: string }) {
             label="Open link"
             ground="none"
             className="-mr-3"
-            onPress={() => openURL(url)}
+            onPress={() => Linking.openURL(url)}
           />
         }
       />

@@ -1,5 +1,5 @@
 import { filledAdvanceParts, type AdvancePart } from '@roomtone/core';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { Button, Card, EmptyNote, SectionHeading, Text } from '@/components/common';
 import { WidePicture } from '@/components/media/WidePicture';
 import type { OpenAdvance } from '@/hooks/useAdvance';
@@ -25,7 +25,7 @@ export function ReceivedPart({ part, act, advance }: OpenAdvance & { part: Advan
           <Text selectable>{bio}</Text>
         </Card>
       )}
-      {part === 'photos' && <PhotoGrid photos={photos} onPress={(photo) => openURL(photo.url)} />}
+      {part === 'photos' && <PhotoGrid photos={photos} onPress={(photo) => Linking.openURL(photo.url)} />}
       {part === 'stagePlot' && stagePlot && (
         <>
           <WidePicture picture={stagePlot} label="Stage plot" uncropped />
@@ -33,7 +33,7 @@ export function ReceivedPart({ part, act, advance }: OpenAdvance & { part: Advan
             kind="soft"
             icon="expand-outline"
             label="Open full size"
-            onPress={() => openURL(stagePlot.url)}
+            onPress={() => Linking.openURL(stagePlot.url)}
           />
         </>
       )}

@@ -1,5 +1,5 @@
 import { MAX_ADVANCE_PHOTOS, type Picture } from '@roomtone/core';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { Button, EmptyNote, MenuSheet } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { PictureUploads } from '@/components/media/PictureUploads';
@@ -29,7 +29,7 @@ export function PhotosEditor({ header, ...open }: EditorProps) {
     return [
       id !== photoIds[0] &&
         ({ title: 'Make it the main photo', icon: 'star-outline', onPress: lead } as const),
-      { title: 'Open full size', icon: 'expand-outline', onPress: () => openURL(url) } as const,
+      { title: 'Open full size', icon: 'expand-outline', onPress: () => Linking.openURL(url) } as const,
       { title: 'Remove photo', icon: 'trash-outline', danger: true, onPress: remove } as const,
     ];
   }
