@@ -92,7 +92,7 @@ export function UploadTakesScreen({ navigation, route }: ScreenProps<'UploadTake
         <EmptyNote
           icon="cloud-upload-outline"
           title="Bring in your recordings"
-          message="Pick m4a, mp3 or wav files of up to 200 MB each. For a voice memo, first save it to Files."
+          message="Up to 200 MB each, as m4a, mp3 or wav. Save a voice memo to Files first."
           action={{ label: 'Choose files', onPress: pickMore }}
         />
       )}
