@@ -135,6 +135,7 @@ test('tidying: star, rename, download, move, filter, and delete with Undo', asyn
   await expect(text(page, 'Tue, Mar 12, 2024')).toBeVisible();
 
   await page.goto(`/songs/song/${takes[1].songId}`);
+  await tab(page, 'Recordings').click();
   await expect(button(page, /^Play .* · /)).toHaveText([/Mar 12.*New bridge/, /Mar 5.*Take 1/]);
 });
 

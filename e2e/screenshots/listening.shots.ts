@@ -1,5 +1,5 @@
 import { bandWithSession, openPlayer, scrubTo, SESSION } from '../support/listening';
-import { button, cutSignal, expect, field, sheet, shoot, test, text } from '../support/shots';
+import { button, cutSignal, expect, field, sheet, shoot, tab, test, text } from '../support/shots';
 
 test('listening to the demo', async ({ open, cast }) => {
   const page = await open('/', { as: cast.vera, in: cast.ferries });
@@ -29,6 +29,12 @@ test('listening to the demo', async ({ open, cast }) => {
   await shootSheet(/^Edit the note/, 'player-note');
   await shootSheet(/^Queue/, 'player-queue');
   await shootSheet('More for this take', 'take-menu');
+
+  await button(page, 'Back').click();
+  await tab(page, 'Songs').click();
+  await button(page, /^Harbor Lights/).click();
+  await tab(page, 'Recordings').click();
+  await shoot(page, 'song-takes');
 });
 
 test('a band with no recordings', async ({ open, world }) => {
@@ -54,7 +60,7 @@ test('takes that need attention, and a kept session with no signal', async ({ op
   await button(page, `More for ${SESSION.title}`).click();
   await button(page, /^Keep offline/).click();
   await expect(text(page, /^Kept offline/)).toBeVisible();
-  await page.mouse.wheel(0, 260);
+
   await shoot(page, 'rehearse-attention');
   await button(page, /^More for Second half/).click();
   await button(page, 'Rename').click();

@@ -38,13 +38,6 @@ export const useWholeSession = (bandId: string, date: Day) =>
     queryFn: () => takesApi.session(bandId, date),
   });
 
-export const useTake = (bandId: string, id: string) =>
-  useQuery({
-    queryKey: [...takesKey(bandId), id],
-    queryFn: () => takesApi.get(id),
-    refetchInterval: ({ state }) => pollMs(state.data ? [state.data] : []),
-  });
-
 export const useChangeTake = ({ id, bandId }: Take) =>
   useChange(
     async (changes: TakeChanges) => updateQueue([await takesApi.change(id, changes)]),

@@ -72,6 +72,12 @@ class NativePlaylist {
     if (this.playsWhenReady) this.report({ currentTime });
   }
 
+  /** While it waits for data, Android still says that it plays, and iOS that it is loaded. */
+  runDryAt(currentTime) {
+    const android = Platform.OS === 'android';
+    this.report({ currentTime, isBuffering: true, playing: android, isLoaded: !android });
+  }
+
   /** ExoPlayer goes idle on the take that failed; AVQueuePlayer drops it and tries the next. */
   fail() {
     if (Platform.OS === 'android') this.report({ playing: false, isLoaded: false, isBuffering: false });

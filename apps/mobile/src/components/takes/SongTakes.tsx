@@ -35,7 +35,7 @@ export function SongTakes({ songId }: { songId: string }) {
   const [shown, setShown] = useState(ROWS_AT_FIRST);
   const rows = sessions?.flatMap(contentsOf) ?? [];
   const takes = sessions?.flatMap((session) => session.takes) ?? [];
-  const count = `${query.hasNextPage ? 'Over ' : ''}${countOf(rows.length, 'take')}`;
+  const count = `${query.hasNextPage ? 'The latest ' : ''}${rows.length} from ${countOf(sessions?.length ?? 0, 'session')}`;
 
   async function showMore() {
     if (query.hasNextPage && shown + ROWS_MORE > rows.length)
@@ -45,10 +45,7 @@ export function SongTakes({ songId }: { songId: string }) {
 
   return (
     <View className="gap-2.5">
-      <SectionHeading
-        title="Recordings"
-        caption={sessions && (rows.length ? count : 'No takes of this song yet')}
-      >
+      <SectionHeading title="Takes" caption={sessions && (rows.length ? count : 'No takes of this song yet')}>
         <PlayAllButton takes={takes} />
       </SectionHeading>
       {!sessions &&

@@ -31,13 +31,8 @@ function SplitSuggestion({ take }: { take: Take }) {
 }
 
 /** The next step for a take that needs one. */
-export function TakeAdvice({ take, className }: { take: Take; className?: string }) {
-  const Advice = take.status === 'failed' ? Failure : mayHoldSeveralSongs(take) && SplitSuggestion;
-  return (
-    Advice && (
-      <View className={className}>
-        <Advice take={take} />
-      </View>
-    )
-  );
+export function TakeAdvice({ take }: { take: Take }) {
+  const failed = take.status === 'failed';
+  if (!failed && !mayHoldSeveralSongs(take)) return null;
+  return <View className="pb-3">{failed ? <Failure take={take} /> : <SplitSuggestion take={take} />}</View>;
 }

@@ -86,7 +86,7 @@ export function TakeRow({ take, among, onMenu, title = takeTitle(take), leading 
           onPress={() => onMenu(take)}
         />
       </View>
-      <TakeAdvice take={take} className="pb-3" />
+      <TakeAdvice take={take} />
     </View>
   );
 }

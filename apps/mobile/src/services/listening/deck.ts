@@ -156,7 +156,7 @@ export class Deck {
     if (condition === 'loading' || (condition === 'playing' && !moved)) return;
     if (condition === 'playing') {
       this.troubled = false;
-      this.soundsUnloaded = !status.isLoaded;
+      this.soundsUnloaded = Platform.OS === 'web' && !status.isLoaded;
     }
     this.expectSound(condition === 'playing');
     this.listener.onPhase(condition);
