@@ -112,7 +112,7 @@ export class GigsService implements OnModuleInit {
       const before = await this.gigs.lock(gigId);
       if (before.venueId && (changes.venueName ?? changes.address) !== undefined)
         throw invalidField('venueName', 'Change the venue’s name and address in its settings');
-      await this.gigs.update(gigId, changes).catch((error: { constraint?: string }) => {
+      await this.gigs.update(gigId, changes).catch((error: Error & { constraint?: string }) => {
         throw error.constraint === 'one_gig_a_night' ? nightTaken(changes.date ?? before.date) : error;
       });
       const after = await this.settle(gigId);

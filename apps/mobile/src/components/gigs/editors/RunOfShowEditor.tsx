@@ -24,12 +24,14 @@ export function RunOfShowEditor({ header, ...open }: EditorProps) {
   const form = useSchemaForm(runOfShowSchema, readRunOfShow(open.advance.runOfShow), (runOfShow) =>
     change({ runOfShow: writeRunOfShow(runOfShow) }),
   );
-  const { control } = form;
+  const { control, formState } = form;
+  // Times pasted into the notes come back as lines, and can be too many.
+  const tooMany = formState.errors.cues?.root?.message;
   const { fields: cues, append, remove } = useFieldArray({ control, name: 'cues' });
   const offers = usualCues(open).filter(({ what }) => !what || !cues.some((cue) => cue.what === what));
 
   return (
-    <EditorScreen header={header} form={form}>
+    <EditorScreen header={header} form={{ ...form, problem: form.problem ?? tooMany }}>
       {cues.length === 0 && <Text color="muted">Tell the venue when you arrive, soundcheck and play.</Text>}
       {cues.map(({ id }, index) => (
         <Card key={id} className="flex-row flex-wrap gap-2.5 p-3.5">
