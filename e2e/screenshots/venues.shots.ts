@@ -15,6 +15,7 @@ test('the Venue tab', async ({ open, cast }) => {
   const { items } = await cast.sam.get(`/venues/${cast.lantern.id}/booking-requests`);
   const page = await open('/', { as: cast.dani, in: cast.lantern });
   const night = await dayOnCalendar(page, items[0].dates[0]);
+  for (const index of [0, 1]) await page.getByRole('checkbox').nth(index).click();
   await shoot(page, 'venue-calendar');
   await night.click();
   await shootAndClose(page, 'venue-night');
@@ -49,6 +50,10 @@ test('venue settings', async ({ open, cast }) => {
   await shoot(page, 'venue-listing');
   await button(page, 'Edit listing').click();
   await shoot(page, 'venue-listing-editor');
+  await field(page, 'Latitude').fill('141');
+  await button(page, 'Save').click();
+  await button(page, 'Use my location').scrollIntoViewIfNeeded();
+  await shoot(page, 'venue-listing-place');
 });
 
 test('a new venue', async ({ open, world, mailTo }) => {
@@ -116,6 +121,13 @@ test('long names', async ({ open, world }) => {
   await page.goto(`/gigs/directory/${venue.id}`);
   await expect(text(page, 'Pending')).toBeVisible();
   await shoot(page, 'directory-venue-long');
+  await page.goto(`${world.url}/embed/${venue.id}/booking`);
+  await page.getByRole('checkbox').last().check();
+  await field(page, 'Act name').fill('Tin Sparrow');
+  await field(page, 'E-mail').fill('sparrow@example.com');
+  await button(page, 'Send request').click();
+  await expect(text(page, 'Request sent')).toBeVisible();
+  await shoot(page, 'embed-booking-sent');
   await olive.delete(`/venues/${venue.id}`);
 });
 
@@ -132,6 +144,12 @@ test('embeds and mail', async ({ open, cast, mailTo }) => {
   await shoot(page, 'embed-booking', { fullPage: true });
   await page.setViewportSize({ width: 900, height: 720 });
   await page.screenshot({ path: 'screenshots/embed-booking.light-900.png' });
+  await field(page, 'Act name').fill('Tin Sparrow');
+  await field(page, 'E-mail').fill('sparrow@example.com');
+  await page.getByLabel('Links').fill('our first album');
+  await button(page, 'Send request').click();
+  await expect(text(page, /^Your request was not sent/)).toBeVisible();
+  await shoot(page, 'embed-booking-refused', { fullPage: true });
 
   const letters = {
     'request-mail': [cast.sam, /^Moth Choir asks/],

@@ -129,7 +129,7 @@ label.day:has(:checked) {
   flex-wrap: wrap;
 }
 .event .grow {
-  flex-basis: 110px;
+  flex-basis: 84px;
 }
 .event .button {
   width: auto;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Icon, Touchable } from '@/components/common';
-import { regionAround, type MapViewProps } from '@/device/map';
+import type { MapViewProps } from '@/device/map';
 import { useColors } from '@/theme/ThemeScope';
 
 const PIN_SIZE = 44;
@@ -31,9 +31,9 @@ function Streets() {
 }
 
 /** Pins in their true places relative to each other, on a drawing of no town in particular. */
-export function BrowserMapView({ pins, chosenId, onPinPress, style }: MapViewProps) {
+export function BrowserMapView({ pins, region, chosenId, onPinPress, style }: MapViewProps) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const { latitude, longitude, latitudeDelta, longitudeDelta } = regionAround(pins);
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
   const narrowing = Math.cos((latitude * Math.PI) / 180);
   const pointsPerDegree = Math.min(width / (longitudeDelta * narrowing), height / latitudeDelta) || 0;
 

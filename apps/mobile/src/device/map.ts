@@ -8,8 +8,9 @@ export interface MapPin extends Coordinates {
 }
 
 export interface MapViewProps {
-  /** At least one. */
   pins: MapPin[];
+  /** What it shows at first. */
+  region: ReturnType<typeof regionAround>;
   chosenId?: string;
   /** Without it the map is a still picture. */
   onPinPress?: (id: string) => void;

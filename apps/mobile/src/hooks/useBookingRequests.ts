@@ -6,20 +6,22 @@ import { refresh } from '@/services/queryClient';
 import { DIRECTORY_KEY } from './useDirectory';
 import { useGigChange } from './useGigs';
 import { usePagedQuery } from './usePagedQuery';
+import { useWorkspaces } from './useWorkspaces';
 
 type Only = RequestsQuery['only'];
 
-/** A refusal mostly means that someone else acted first, so it too reloads what is on screen. */
-const useRequestChange = <Answer, Input = void>(
-  workspaceId: string,
-  call: (input: Input) => Promise<Answer>,
-) =>
-  useGigChange((input: Input) =>
-    call(input).catch(async (error: unknown) => {
+/** Reloads both sides' requests, as one person can be on both. A refusal mostly means that someone acted first. */
+function useRequestChange<Answer, Input>(workspaceId: string, call: (input: Input) => Promise<Answer>) {
+  const { data: workspaces = [] } = useWorkspaces();
+  return useGigChange(async (input: Input) => {
+    const answer = await call(input).catch(async (error: unknown) => {
       if (isRefusal(error)) await refresh([workspaceId], DIRECTORY_KEY);
       throw error;
-    }),
-  );
+    });
+    await refresh(...workspaces.map(({ id }) => [id, 'requests']));
+    return answer;
+  });
+}
 
 export const useSentRequests = (bandId: string, only?: Only) =>
   usePagedQuery({

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { AdminCommands } from '../../src/common/admin-commands';
 import { claimDomainOf } from '../../src/venues/claims/claim-domain';
+import { uploadPicture } from '../gigs/support';
 import { useServer } from '../support/test-server';
 
 const server = useServer();
@@ -41,6 +42,7 @@ test('search takes name or city, whatever the case, accents and order', async ()
   for (const typed of ["o'malley", 'tromso', '%'])
     expect(await names({ search: typed })).toEqual(['O’Malley’s 100%']);
   expect(await names({ search: 'st louis' })).toEqual(['The Anchor']);
+  expect(await names({ search: 'ca' })).toEqual(['Café Zéphyr']);
   expect(await names({ search: '_' })).toEqual([]);
 });
 
@@ -94,6 +96,14 @@ test('a listing is public only between its approval and its withdrawal', async (
   });
   await owner.post(`${at}/listing/withdraw`);
   expect(await names()).toEqual([]);
+});
+
+test('a listing’s photo is one of the venue’s own pictures', async () => {
+  const [{ owner, venue, at }, other] = [await operator(), await operator()];
+  const saveWith = ({ id }) => owner.send('PUT', `${at}/listing`, { ...venue, city: 'Salem', photoId: id });
+  expect((await saveWith(await uploadPicture(other.owner, other.venue))).status).toBe(403);
+  await saveWith(await uploadPicture(owner, venue));
+  expect((await server.visitor.send('GET', (await owner.get(at)).photo.thumbnailUrl)).status).toBe(200);
 });
 
 test('the admin command names what is wrong with its input', async () => {

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { plannedNight } from '../open-mics/support';
 import { useServer } from '../support/test-server';
+import { showOnSale } from '../tickets/scene';
 import { setScene } from './scene';
 import { addUnclaimedListing } from './support';
 
@@ -73,6 +75,23 @@ test('the calendar shows confirmed shows, and no hold, request or cancelled gig'
   expect(await server.visitor.get(`/embed/${venue.id}/calendar?month=2027-03`)).toContain(
     'Nothing announced',
   );
+});
+
+test('the calendar links to a show’s tickets and to an open mic’s sign-up', async () => {
+  const { venue, gig, page } = await showOnSale(server);
+  expect(await server.visitor.get(`/embed/${venue.id}/calendar?month=${gig.date.slice(0, 7)}`)).toContain(
+    page.url,
+  );
+
+  // Late on the last night of a month in New York, which is the next month in UTC.
+  const times = { startsAt: '2099-04-01T02:00:00Z', lockAt: '2099-04-01T01:00:00Z' };
+  const { host, venue: club, night } = await plannedNight(server, times);
+  expect(await host.get(`/embed/${club.id}/calendar?month=2099-03`)).toContain(
+    `href="/open-mic/${night.id}"`,
+  );
+  expect((await host.get(`/venues/${club.id}/calendar?month=2099-03`)).at(-1).openMics).toMatchObject([
+    { id: night.id },
+  ]);
 });
 
 test('markup typed into any field stays text on every page and in every mail', async () => {

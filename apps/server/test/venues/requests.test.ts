@@ -28,7 +28,7 @@ test('approving some dates makes a gig for each, and both sides get mail', async
   expect(await inbox('only=pending')).toEqual([]);
   expect(await inbox('only=answered')).toMatchObject([{ reviewerName: 'Sam' }]);
   expect((await server.mailer.latest(admin.user.email)).text).toMatch(
-    /Feb 19, 2027: On hold.*\n.*Feb 20, 2027: Not this/,
+    /Feb 19: On hold.*\n.*Feb 20: Not this/,
   );
 });
 

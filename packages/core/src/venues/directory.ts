@@ -34,8 +34,8 @@ export const publicVenueSchema = listingSchema
   .meta({ id: 'PublicVenue' });
 export type PublicVenue = z.infer<typeof publicVenueSchema>;
 
-/** "under 1 mi", "12 mi" */
+/** "< 1 mi", "12 mi" */
 export function formatDistance(kilometres: number): string {
   const miles = kilometres / KM_PER_MILE;
-  return miles < 1 ? 'under 1 mi' : `${Math.round(miles).toLocaleString('en-US')} mi`;
+  return miles < 1 ? '< 1 mi' : `${Math.round(miles).toLocaleString('en-US')} mi`;
 }

@@ -26,7 +26,7 @@ export function RequestSummary({ request }: { request: BookingRequest }) {
             <Chip
               key={day}
               icon="ticket"
-              label={formatDay(day, 'brief')}
+              label={formatDay(day)}
               aria-label={`Open the gig on ${formatDay(day, 'brief')}`}
               onPress={() => navigation.navigate('Gig', { gigId })}
             />

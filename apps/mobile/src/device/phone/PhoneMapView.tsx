@@ -2,15 +2,14 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { useColors, useScheme } from '@/theme/ThemeScope';
-import { regionAround, type MapViewProps } from '../map';
+import type { MapViewProps } from '../map';
 
-export function PhoneMapView({ pins, onPinPress, fallback, style }: MapViewProps) {
+export function PhoneMapView({ pins, region, onPinPress, fallback, style }: MapViewProps) {
   const { brand } = useColors();
   const scheme = useScheme();
   // Google's map ends the app if it is mounted without a key.
   if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapsKey) return fallback;
 
-  const region = regionAround(pins);
   const movable = Boolean(onPinPress);
   return (
     <MapView

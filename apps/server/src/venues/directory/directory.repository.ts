@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { foldText, idSchema, type DirectoryEntry, type DirectoryQuery } from '@roomtone/core';
+import { idSchema, type DirectoryEntry, type DirectoryQuery } from '@roomtone/core';
 import { z } from 'zod';
 import { Database, empty, join, sql } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { IS_STAFFED } from '../venues.repository';
+import { searchPatternsOf } from './search-text';
 
 const EARTH_DIAMETER_KM = 12_742;
 
@@ -15,10 +16,7 @@ const distanceKeySchema = z.tuple([z.number(), z.string(), idSchema]);
 
 /** Public listings whose name or city holds every word typed, in any order. */
 function matching(search: string) {
-  const words = new Set(foldText(search).match(/[^\s,.-]+/g));
-  const conditions = [...words].map(
-    (word) => sql`search_text LIKE ${`%${word.replace(/[\\%_]/g, '\\$&')}%`}`,
-  );
+  const conditions = searchPatternsOf(search).map((pattern) => sql`search_text LIKE ${pattern}`);
   return join([sql`directory_status IN ('live', 'claimed')`, ...conditions], ' AND ');
 }
 

@@ -8,7 +8,6 @@ import {
   formatLeadDays,
   guestRequestSchema,
   isClosedOn,
-  joinDetails,
   MOST_REQUEST_DATES,
   TOO_MANY_REQUEST_DATES,
   whyNotBookable,
@@ -47,7 +46,7 @@ export class BookingForm {
     const venue = requireTakingRequests(await this.venues.find(venueId));
     return render('venues/booking', {
       name: venue.name,
-      rules: joinDetails(`Books ${formatLeadDays(venue)}`, formatClosedNights(venue)),
+      rules: `Books ${formatLeadDays(venue)}\n${formatClosedNights(venue)}`,
       months: [...bookableMonths(await this.calendar.bookingRulesOf(venue), this.clock.now())],
       limit: { count: MOST_REQUEST_DATES, message: TOO_MANY_REQUEST_DATES },
       typed,

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { foldText, type DirectoryStatus, type ListingInput, type NewVenue } from '@roomtone/core';
 import { Database, sql } from '../../database/database';
+import { searchTextOf } from '../directory/search-text';
 
 interface StatusMove {
   from: DirectoryStatus[];
@@ -25,7 +26,7 @@ export class ListingsRepository {
       SET name = ${name}, city = ${city}, address = ${listing.address}, website = ${listing.website},
         description = ${listing.description}, photo_id = ${listing.photoId}, capacity = ${listing.capacity},
         time_zone = ${listing.timeZone}, lat = ${listing.lat}, lng = ${listing.lng},
-        sort_name = ${foldText(name).replace(/^the /, '')}, search_text = ${foldText(`${name} ${city}`)}
+        sort_name = ${foldText(name).replace(/^the /, '')}, search_text = ${searchTextOf(name, city)}
       WHERE id = ${id}`);
   }
 

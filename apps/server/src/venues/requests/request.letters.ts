@@ -6,7 +6,7 @@ export type BookedNight = Pick<CalendarShow, 'id' | 'day' | 'status'>;
 
 const listDates = ({ dates }: RequestRow): [string, string] => [
   dates.length === 1 ? 'Date' : 'Dates',
-  dates.map((day) => formatDay(day, 'dated')).join(' · '),
+  dates.map((day) => formatDay(day, 'dated')).join('\n'),
 ];
 
 export const newRequestLetter = (request: RequestRow, url: string): Letter => ({
@@ -30,10 +30,7 @@ export const approvedLetter = (request: RequestRow, nights: BookedNight[]): Lett
   subject: `${request.venueName} approved ${countOf(nights.length, 'date')}`,
   heading: nights.every((night) => night.status === 'hold') ? 'You’re pencilled in' : 'You’re booked',
   paragraphs: [`${request.venueName} has answered the request from ${request.actName}.`],
-  facts: request.dates.map((day) => [
-    formatDay(day, 'dated'),
-    outcomeOf(nights.find((night) => night.day === day)),
-  ]),
+  facts: request.dates.map((day) => [formatDay(day), outcomeOf(nights.find((night) => night.day === day))]),
   quote: request.note,
 });
 

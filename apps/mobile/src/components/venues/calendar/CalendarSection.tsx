@@ -11,17 +11,22 @@ import { GetListedCard } from './GetListedCard';
 import { Legend, NIGHT_STATES } from './Legend';
 import { NightSheet } from './NightSheet';
 
-function marksOf(night: CalendarNight | undefined): DayMarks {
+function marksOf(night: CalendarNight | undefined, today: Day): DayMarks {
   if (!night) return { look: 'dimmed' };
   const { look, label } = NIGHT_STATES[stateOfNight(night)];
   const dot = night.requests.length > 0;
-  return { look, dot, meaning: dot ? `${label}, requested` : label };
+  return {
+    look: look === 'plain' && night.day === today ? 'tinted' : look,
+    dot,
+    meaning: dot ? `${label}, requested` : label,
+  };
 }
 
 /** The venue's month, and below it the requests that ask for a night in it. */
 export function CalendarSection() {
   const venue = useVenue();
-  const [month, setMonth] = useState(() => dayIn(new Date(), venue.timeZone));
+  const today = dayIn(new Date(), venue.timeZone);
+  const [month, setMonth] = useState(today);
   const { data: nights, error, refetch } = useVenueMonth(venue.id, month);
   const { data: pending = [] } = useInbox(venue.id, 'pending');
   const nightSheet = useSheet<Day>();
@@ -35,7 +40,7 @@ export function CalendarSection() {
         <MonthCalendar
           month={month}
           onMonthChange={setMonth}
-          marksOf={(day) => marksOf(nightOf(day))}
+          marksOf={(day) => marksOf(nightOf(day), today)}
           onDayPress={(day) => nights && nightSheet.show(day)}
         />
         <Legend />

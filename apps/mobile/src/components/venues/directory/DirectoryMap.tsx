@@ -3,8 +3,17 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Card, Row, Text } from '@/components/common';
 import { device } from '@/device/device';
+import { regionAround } from '@/device/map';
 import { openInMaps, pinsOf } from '@/services/places';
 import { VenueCard } from './VenueCard';
+
+const A_DRIVE_KM = 250;
+
+/** The venues that the map opens on, so that one across an ocean does not shrink the rest to a dot. */
+function nearestOf(venues: DirectoryEntry[]): DirectoryEntry[] {
+  const reach = (venues[0]?.distanceKm ?? 0) + A_DRIVE_KM;
+  return venues.filter((venue) => (venue.distanceKm ?? 0) <= reach);
+}
 
 const Addresses = ({ venues }: { venues: DirectoryEntry[] }) => (
   <ScrollView contentContainerClassName="px-4 py-1">
@@ -40,6 +49,7 @@ export function DirectoryMap({ venues, onMore }: { venues: DirectoryEntry[]; onM
         {pins.length ? (
           <MapView
             pins={pins}
+            region={regionAround(pinsOf(nearestOf(venues)))}
             chosenId={chosenId}
             onPinPress={setChosenId}
             fallback={addresses}

@@ -7,7 +7,7 @@ import { tileGradient } from '@/utils/tileGradient';
 export function VenueCard({ venue }: { venue: DirectoryEntry }) {
   const navigation = useNavigation();
   const { id, name, city, capacity, photo, distanceKm, takesRequests } = venue;
-  const details = joinDetails(city, capacity && `Holds ${capacity.toLocaleString('en-US')}`);
+  const details = joinDetails(city, capacity && `Holds\u00a0${capacity.toLocaleString('en-US')}`);
   return (
     <Card className="px-3">
       <Row

@@ -28,11 +28,12 @@ const describeBill = ({ status, bill }: CalendarShow) =>
 
 interface ApproveFormProps {
   request: InboxRequest;
-  dates: Day[];
+  /** The dates that were ticked on the request's card. */
+  picked: Day[];
   onDone: () => void;
 }
 
-export function ApproveForm({ request, dates: offered, onDone }: ApproveFormProps) {
+export function ApproveForm({ request, picked, onDone }: ApproveFormProps) {
   const { id, venueId, actName } = request;
   const approve = useApproveRequest(venueId, id);
   const target = useVenueSettings().data?.targetPerWeek ?? Infinity;
@@ -41,7 +42,7 @@ export function ApproveForm({ request, dates: offered, onDone }: ApproveFormProp
 
   const form = useSchemaForm(
     requestApprovalSchema,
-    { dates: offered, as: 'confirmed', note: '' },
+    { dates: picked, as: 'confirmed', note: '' },
     async (approval) => {
       await approve({ ...approval, joinBillOn: approval.dates.filter((day) => booked.includes(day)) });
       showToast(`Approved ${countOf(approval.dates.length, 'date')} for ${actName}`);
@@ -50,13 +51,13 @@ export function ApproveForm({ request, dates: offered, onDone }: ApproveFormProp
   );
   const { field: dates, fieldState } = useController({ control: form.control, name: 'dates' });
   const { field: way } = useController({ control: form.control, name: 'as' });
-  useSheetGuard(form.unsaved);
+  useSheetGuard(form.unsaved && Boolean(form.formState.dirtyFields.note));
 
   return (
     <>
       <Segments inset options={WAYS} value={way.value ?? 'confirmed'} onChange={way.onChange} />
       <View className="-my-2">
-        {offered.map((day) => {
+        {request.dates.map((day) => {
           const show = nearbyShows.find((each) => each.day === day);
           return (
             <ChoiceRow
@@ -80,7 +81,11 @@ export function ApproveForm({ request, dates: offered, onDone }: ApproveFormProp
       />
       <Notice message={fieldState.error?.message ?? form.problem} />
       <Button
-        label={`${way.value === 'hold' ? 'Hold' : 'Confirm'} ${countOf(dates.value.length, 'date')}`}
+        label={
+          dates.value.length
+            ? `${way.value === 'hold' ? 'Hold' : 'Confirm'} ${countOf(dates.value.length, 'date')}`
+            : 'Pick a date'
+        }
         disabled={!dates.value.length}
         onPress={form.submit}
       />

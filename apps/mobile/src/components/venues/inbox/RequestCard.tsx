@@ -47,7 +47,7 @@ export function RequestCard({ request, pitch, onApprove, onDecline }: RequestCar
             {dates.map((day) => (
               <Chip
                 key={day}
-                label={formatDay(day, isWhole ? 'short' : 'brief')}
+                label={formatDay(day, 'brief')}
                 icon={picked.includes(day) ? 'checkmark-circle' : undefined}
                 chosen={picked.includes(day)}
                 onPress={() => setPicked(toggled(picked, day).sort())}
@@ -58,8 +58,7 @@ export function RequestCard({ request, pitch, onApprove, onDecline }: RequestCar
             <Button kind="soft" label="Decline" onPress={onDecline} />
             <Button
               className="flex-1"
-              label={picked.length ? `Approve ${countOf(picked.length, 'date')}` : 'Pick dates'}
-              disabled={!picked.length}
+              label={picked.length ? `Approve ${countOf(picked.length, 'date')}` : 'Approve'}
               onPress={() => onApprove(picked)}
             />
           </View>

@@ -10,7 +10,7 @@ export function RequestCards({
   requests,
   pitch,
 }: { requests: InboxRequest[] } & Pick<RequestCardProps, 'pitch'>) {
-  const approval = useSheet<{ request: InboxRequest; dates: Day[] }>();
+  const approval = useSheet<{ request: InboxRequest; picked: Day[] }>();
   const decline = useSheet<InboxRequest>();
   return (
     <>
@@ -19,7 +19,7 @@ export function RequestCards({
           key={request.id}
           request={request}
           pitch={pitch}
-          onApprove={(dates) => approval.show({ request, dates })}
+          onApprove={(picked) => approval.show({ request, picked })}
           onDecline={() => decline.show(request)}
         />
       ))}

@@ -12,7 +12,10 @@ import type { ReactNode } from 'react';
 import { Image, Linking, View } from 'react-native';
 import { Card, Hero, Pill, Row, RowCard, Text } from '@/components/common';
 import { device } from '@/device/device';
+import { regionAround } from '@/device/map';
 import { openInMaps, pinsOf } from '@/services/places';
+
+const LONG_NAME = 48;
 
 function Masthead({ listing: { photo, name, city, capacity } }: { listing: Listing }) {
   return (
@@ -22,7 +25,7 @@ function Masthead({ listing: { photo, name, city, capacity } }: { listing: Listi
       )}
       <Hero className="items-start gap-1">
         <Text color="whiteMuted">{city}</Text>
-        <Text role="heading" variant="title" color="white">
+        <Text role="heading" variant={name.length > LONG_NAME ? 'subheading' : 'title'} color="white">
           {name}
         </Text>
         {capacity ? (
@@ -40,7 +43,7 @@ function Whereabouts({ listing }: { listing: Listing }) {
     <Card>
       {pins.length > 0 && (
         <View aria-hidden className="pointer-events-none overflow-hidden rounded-t-card">
-          <MapView pins={pins} fallback={null} style={{ height: 150 }} />
+          <MapView pins={pins} region={regionAround(pins)} fallback={null} style={{ height: 150 }} />
         </View>
       )}
       <View className="px-4">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { bookingWindow, dateRulesInputSchema, formatDay, NIGHT_NAMES, type Venue } from '@roomtone/core';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, Card, Chip, Notice, NumberField, SectionHeading, Stepper } from '@/components/common';
+import { Button, Card, Chip, Notice, NumberField, SectionHeading, Stepper, Text } from '@/components/common';
 import { BackHeader, Screen } from '@/components/layout';
 import { LoadedScreen } from '@/components/layout/LoadedScreen';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -49,13 +49,13 @@ function DateRulesForm({ venue }: { venue: Venue }) {
         </View>
         <Notice tone="primary" icon="calendar-outline" message={describeWindow(typed, venue.timeZone)} />
       </Card>
-      <Card className="p-4">
-        <SectionHeading
-          title="Nights a week"
-          caption="Going over this target warns you, and never blocks a booking"
-        >
+      <Card className="gap-2 p-4">
+        <SectionHeading title="Nights a week">
           <Stepper label="nights a week" min={1} max={7} value={target.value} onChange={target.onChange} />
         </SectionHeading>
+        <Text variant="caption" color="muted">
+          Going over this target warns you, and never blocks a booking
+        </Text>
       </Card>
       <Card className="gap-2 p-4">
         <SectionHeading title="Closed every week" caption="Open or close a single date on the calendar" />

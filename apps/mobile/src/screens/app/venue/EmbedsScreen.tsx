@@ -25,13 +25,7 @@ function EmbedCard({ kind, url, purpose }: { kind: EmbedKind; url: string; purpo
           aria-label={`Preview: ${title}`}
           onPress={() => Linking.openURL(url)}
         />
-        <Button
-          icon="copy-outline"
-          label="Copy code"
-          aria-label={`Copy code: ${title}`}
-          className="flex-1"
-          onPress={copy}
-        />
+        <Button label="Copy code" aria-label={`Copy code: ${title}`} className="flex-1" onPress={copy} />
       </View>
     </Card>
   );
