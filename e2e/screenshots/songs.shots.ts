@@ -48,7 +48,10 @@ test('a band’s first song', async ({ open, world }) => {
   await shoot(page, 'song-import');
   await button(sheet(page), 'Close').click();
   await field(page, 'Lyrics and chords').fill(
-    'Title: Shenandoah\nTempo: 66\n\nVerse 1\n   D             G       D\nOh Shenandoah, I long to hear you\n G                D\nAway, you rolling river',
+    'Title: Shenandoah\nTempo: 66' +
+      '\n\nVerse\n   D             G       D\nOh Shenandoah, I long to hear you\n G                D\nAway, you rolling river'.repeat(
+        5,
+      ),
   );
   await shoot(page, 'song-import-preview');
 });

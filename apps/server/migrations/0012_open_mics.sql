@@ -15,7 +15,8 @@ CREATE TABLE open_mics (
   house_band_name text NOT NULL DEFAULT ''
 );
 CREATE INDEX ON open_mics (venue_id, starts_at, id);
-CREATE INDEX ON open_mics (house_band_id, starts_at);
+CREATE INDEX ON open_mics (venue_id, ends_at);
+CREATE INDEX ON open_mics (house_band_id, ends_at);
 
 CREATE TABLE open_mic_signups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

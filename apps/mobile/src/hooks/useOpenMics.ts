@@ -1,7 +1,7 @@
 import type { HostedOpenMic, OpenMic, OpenMicInput, OpenMicQuery, Signup, WalkIn } from '@roomtone/core';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { openMicsApi } from '@/api/openMicsApi';
-import { queryClient, refresh } from '@/services/queryClient';
+import { queryClient } from '@/services/queryClient';
 import { showError } from '@/stores/toastStore';
 import { useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';

@@ -1,6 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import type { Signup } from '@roomtone/core';
+import type { Resource } from '../access/resources';
 import { Database, sql } from '../database/database';
+
+export const SIGNUP: Resource = {
+  name: 'signup',
+  holders: (id) => sql`
+    SELECT venue_id FROM open_mic_signups AS signup JOIN open_mics ON open_mics.id = open_mic_id
+    WHERE signup.id = ${id}`,
+};
 
 export type NewSignup = Omit<Signup, 'id' | 'place'>;
 

@@ -1,16 +1,18 @@
 import { ConflictException, Injectable } from '@nestjs/common';
 import { foldText, SIGNUP_STATE_LABELS, type OpenMic, type Signup, type WalkIn } from '@roomtone/core';
+import { Access } from '../access/access';
 import { Signer } from '../common/signer';
 import { Mail } from '../mail/mail';
 import { removedLetter, signedUpLetter, type PerformerLetter } from './open-mic.letters';
 import { OpenMicsRepository } from './open-mics.repository';
-import { SignupsRepository, type NewSignup } from './signups.repository';
+import { SIGNUP, SignupsRepository, type NewSignup } from './signups.repository';
 
 const cancelClaim = (signupId: string) => `cancel signup ${signupId}`;
 
 @Injectable()
 export class SignupsService {
   constructor(
+    private readonly access: Access,
     private readonly mail: Mail,
     private readonly signer: Signer,
     private readonly nights: OpenMicsRepository,
@@ -44,11 +46,15 @@ export class SignupsService {
   }
 
   reorder(openMicId: string, signupIds: string[]) {
-    return this.nights.changing(openMicId, () => this.signups.reorder(openMicId, signupIds));
+    return this.nights.changing(openMicId, async ({ venueId }) => {
+      for (const id of signupIds) await this.access.existsIn(venueId, SIGNUP, id);
+      await this.signups.reorder(openMicId, signupIds);
+    });
   }
 
   cancel(openMicId: string, signupId: string, by: 'host' | 'performer') {
     return this.nights.changing(openMicId, async (night) => {
+      await this.access.requireIn(night.venueId, SIGNUP, signupId);
       const signup = await this.find(openMicId, signupId);
       if (!signup) return;
       await this.signups.cancel(signupId);

@@ -4,6 +4,7 @@ import { useContext, useEffect, useId, useState } from 'react';
 import { ThemeScope, useScheme } from '@/theme/ThemeScope';
 import { SheetPanel, SLIDE_MS, type SheetProps } from './SheetPanel';
 
+export { SheetFooter } from './SheetFooter';
 export { useSheetGuard } from './SheetPanel';
 
 /** A bottom sheet. Its children exist only while it shows, so a form inside starts afresh each time. */

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { useColors } from '@/theme/ThemeScope';
 import { column } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { SectionHeading } from './SectionHeading';
+import { SheetFoot, SheetFooterHost } from './SheetFooter';
 
 export const SLIDE_MS = 220;
 const SLIDE = { duration: SLIDE_MS };
@@ -41,6 +42,7 @@ export function SheetPanel({ open, onClose, title, caption, children }: SheetPro
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const foot = { hostName: useId(), footroom: 24 + (keyboard ? 0 : insets.bottom) };
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
@@ -60,40 +62,40 @@ export function SheetPanel({ open, onClose, title, caption, children }: SheetPro
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
         <Pressable accessible={false} tabIndex={-1} onPress={dismiss} className="flex-1 bg-scrim" />
       </Animated.View>
-      <BottomSheet
-        ref={sheet}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedIndex={position}
-        animationConfigs={SLIDE}
-        enablePanDownToClose={!unsaved}
-        onClose={() => open && onClose()}
-        bottomInset={keyboard}
-        maxDynamicContentSize={height - keyboard - insets.top - 24}
-        handleComponent={Grip}
-        backgroundComponent={null}
-        style={{ backgroundColor: useColors().card, borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            className="gap-4 px-gutter"
-            style={[column, { paddingBottom: 24 + (keyboard ? 0 : insets.bottom) }]}
-          >
-            <SectionHeading title={title} caption={caption}>
-              <IconButton
-                icon="close"
-                label="Close"
-                ground="none"
-                color="muted"
-                className="-mr-3"
-                onPress={dismiss}
-              />
-            </SectionHeading>
-            <GuardContext value={setUnsaved}>{children}</GuardContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <SheetFoot value={foot}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={position}
+          animationConfigs={SLIDE}
+          enablePanDownToClose={!unsaved}
+          onClose={() => open && onClose()}
+          bottomInset={keyboard}
+          maxDynamicContentSize={height - keyboard - insets.top - 24}
+          handleComponent={Grip}
+          footerComponent={SheetFooterHost}
+          backgroundComponent={null}
+          style={{ backgroundColor: useColors().card, borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-4 px-gutter" style={[column, { paddingBottom: foot.footroom }]}>
+              <SectionHeading title={title} caption={caption}>
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  ground="none"
+                  color="muted"
+                  className="-mr-3"
+                  onPress={dismiss}
+                />
+              </SectionHeading>
+              <GuardContext value={setUnsaved}>{children}</GuardContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetFoot>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { countOf, formatDay, joinDetails, type HouseBandDate } from '@roomtone/core';
+import { countOf, joinDetails, type HouseBandDate } from '@roomtone/core';
 import { View } from 'react-native';
 import {
   Button,
@@ -15,7 +15,7 @@ import { DateTile } from '@/components/gigs/DateTile';
 import { useHouseBandDates } from '@/hooks/useOpenMics';
 import { useSheet } from '@/hooks/useSheet';
 import { useBand } from '@/hooks/useWorkspaces';
-import { dayOfNight, hoursOfNight, slotTime } from './wording';
+import { dayOfNight, slotTime, whenOfNight } from './wording';
 
 function SongsToBack({ night }: { night: HouseBandDate }) {
   if (!night.signups.length) {
@@ -78,11 +78,7 @@ export function HouseBandDates() {
       </RowCard>
       {hasNextPage && <Button kind="plain" label="Show later nights" onPress={fetchNextPage} />}
       {shown && (
-        <Sheet
-          {...sheet.props}
-          title={shown.title}
-          caption={joinDetails(shown.venueName, formatDay(dayOfNight(shown)), hoursOfNight(shown))}
-        >
+        <Sheet {...sheet.props} title={shown.title} caption={`${shown.venueName}\n${whenOfNight(shown)}`}>
           <SongsToBack night={shown} />
         </Sheet>
       )}

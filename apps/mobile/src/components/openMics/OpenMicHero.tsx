@@ -1,15 +1,15 @@
-import { formatDay, joinDetails, SIGNUP_STATE_LABELS, type OpenMic } from '@roomtone/core';
+import { SIGNUP_STATE_LABELS, type OpenMic } from '@roomtone/core';
 import { View } from 'react-native';
 import { Hero, IconButton, Pill, Text } from '@/components/common';
 import { useSheet } from '@/hooks/useSheet';
 import { QrSheet } from './QrSheet';
-import { dayOfNight, hoursOfNight, STATE_TONES } from './wording';
+import { STATE_TONES, whenOfNight } from './wording';
 
 export function OpenMicHero({ night }: { night: OpenMic }) {
   const qr = useSheet();
   return (
     <Hero className="gap-1">
-      <Text color="whiteMuted">{joinDetails(formatDay(dayOfNight(night)), hoursOfNight(night))}</Text>
+      <Text color="whiteMuted">{whenOfNight(night)}</Text>
       <Text role="heading" variant="title" color="white" numberOfLines={4}>
         {night.title}
       </Text>

@@ -1,7 +1,7 @@
 import { joinDetails, type OpenMic, type Signup } from '@roomtone/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Pill, Row, Text } from '@/components/common';
+import { Card, Text, Touchable } from '@/components/common';
 import { slotTime } from './wording';
 
 interface PerformerCardProps {
@@ -13,26 +13,35 @@ interface PerformerCardProps {
 
 export function PerformerCard({ night, signup, handle, onPress }: PerformerCardProps) {
   const { place, performerName, instrument, songs, withHouseBand } = signup;
-  const slot = (
-    <View className="min-w-12 items-center">
-      <Text variant="subheading" color="primary" tabular>
-        {place}
-      </Text>
-      <Text variant="tiny" color="muted" tabular>
-        {slotTime(night, place)}
-      </Text>
-    </View>
-  );
+  const lineUp = joinDetails(instrument, withHouseBand && night.houseBandName && 'House band');
   return (
-    <Card className="pl-3">
-      <Row
-        leading={slot}
-        title={joinDetails(performerName, instrument)}
-        caption={joinDetails(...songs)}
-        trailing={withHouseBand && night.houseBandName !== '' && <Pill label="Band" />}
-        action={<View className="-ml-3">{handle}</View>}
-        onPress={onPress}
-      />
+    <Card className="flex-row items-center">
+      <Touchable onPress={onPress} className="flex-1 flex-row items-center gap-3 py-2.5 pl-3">
+        <View className="min-w-12 items-center">
+          <Text variant="subheading" color="primary" tabular>
+            {place}
+          </Text>
+          <Text variant="tiny" color="muted" tabular>
+            {slotTime(night, place)}
+          </Text>
+        </View>
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {performerName}
+          </Text>
+          {songs.length > 0 && (
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {joinDetails(...songs)}
+            </Text>
+          )}
+          {lineUp !== '' && (
+            <Text variant="captionMedium" color="primary" numberOfLines={2}>
+              {lineUp}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {handle}
     </Card>
   );
 }

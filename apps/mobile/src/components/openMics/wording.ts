@@ -1,4 +1,4 @@
-import { dayIn, formatTime, slotStart, type OpenMic, type SignupState } from '@roomtone/core';
+import { dayIn, formatDay, formatTime, slotStart, type OpenMic, type SignupState } from '@roomtone/core';
 import type { Tone } from '@/components/common';
 
 export const STATE_TONES: Record<SignupState, Tone> = { open: 'good', full: 'waiting', closed: 'neutral' };
@@ -9,6 +9,6 @@ export const dayOfNight = (night: OpenMic) => dayIn(night.startsAt, night.timeZo
 export const slotTime = (night: OpenMic, place: number) =>
   formatTime(slotStart(night, place), night.timeZone);
 
-/** "7:00 pm – 9:00 pm" */
-export const hoursOfNight = (night: OpenMic) =>
-  `${slotTime(night, 1)} – ${slotTime(night, night.slotCount + 1)}`;
+/** "Mon, Feb 8 · 7:00 pm – 9:00 pm" */
+export const whenOfNight = (night: OpenMic) =>
+  `${formatDay(dayOfNight(night))} · ${slotTime(night, 1)} – ${slotTime(night, night.slotCount + 1)}`;

@@ -6,7 +6,7 @@ import { useConnectionStore } from '@/stores/connectionStore';
 import { songRow } from './songRow';
 
 /** The offline badge, only while it tells something: with no signal, or with an edit that the band lacks. */
-export function SongBadge({ song }: { song: SongSummary }) {
+function SongBadge({ song }: { song: SongSummary }) {
   const reachable = useConnectionStore((connection) => connection.reachable);
   const refused = useEdit(song.id)?.refusal;
   return reachable && !refused ? null : <OfflineBadge kind="song" record={song} />;

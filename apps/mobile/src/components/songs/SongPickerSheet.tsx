@@ -1,6 +1,6 @@
 import { countOf, type SongSummary } from '@roomtone/core';
 import { useState } from 'react';
-import { Button, ChoiceRow, Sheet, SongTile } from '@/components/common';
+import { Button, ChoiceRow, Sheet, SheetFooter, SongTile } from '@/components/common';
 import { SongChoices } from './SongChoices';
 
 interface PickerProps {
@@ -62,11 +62,13 @@ function PickSeveral({ bandId, excludeIds, onPickSeveral, onClose }: PickerProps
         isChosen={isTicked}
         onChoose={toggle}
       />
-      <Button
-        label={ticked.length ? `Add ${countOf(ticked.length, 'song')}` : 'Pick songs to add'}
-        disabled={!ticked.length}
-        onPress={finish}
-      />
+      <SheetFooter>
+        <Button
+          label={ticked.length ? `Add ${countOf(ticked.length, 'song')}` : 'Pick songs to add'}
+          disabled={!ticked.length}
+          onPress={finish}
+        />
+      </SheetFooter>
     </>
   );
 }

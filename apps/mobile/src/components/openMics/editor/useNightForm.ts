@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, type NavigationAction } from '@react-navigation/native';
 import {
   addDays,
   dayIn,
@@ -8,6 +8,7 @@ import {
   type OpenMic,
   type OpenMicInput,
 } from '@roomtone/core';
+import { useState } from 'react';
 import { useGuardedExit } from '@/hooks/useGuardedExit';
 import { useSaveOpenMic } from '@/hooks/useOpenMics';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -29,11 +30,12 @@ export function useNightForm(night: OpenMic | undefined) {
   const venue = useVenue();
   const save = useSaveOpenMic(venue.id, night?.id);
   const start = night ? openMicInputSchema.parse(night) : tomorrowNight(venue.timeZone);
-  const form = useSchemaForm(openMicInputSchema, start, async (input): Promise<void> => {
+  const [exit, leave] = useState<NavigationAction>();
+  const form = useSchemaForm(openMicInputSchema, start, async (input) => {
     const { id } = await save(input);
     leave(night ? StackActions.pop() : StackActions.replace('OpenMic', { openMicId: id }));
   });
-  const leave = useGuardedExit(form.unsaved);
+  useGuardedExit(form.unsaved, exit);
   return form;
 }
 

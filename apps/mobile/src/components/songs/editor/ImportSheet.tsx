@@ -10,7 +10,7 @@ import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { messageOf } from '@/api/errors';
-import { Button, Notice, Row, Sheet } from '@/components/common';
+import { Button, Notice, Row, Sheet, SheetFooter } from '@/components/common';
 import type { SheetControl } from '@/hooks/useSheet';
 import { pickChartFile } from '@/services/songs/pickChartFile';
 import { Chart } from '../Chart';
@@ -62,9 +62,11 @@ function Importer({ text, title, replaces, onImport }: ImportStart & { onImport:
   if (song) {
     return (
       <>
-        <Button label={replaces ? 'Replace the chart' : 'Use this chart'} onPress={() => onImport(song)} />
         <InvalidChordsNotice body={song.body} />
         <Preview song={song} />
+        <SheetFooter>
+          <Button label={replaces ? 'Replace the chart' : 'Use this chart'} onPress={() => onImport(song)} />
+        </SheetFooter>
       </>
     );
   }

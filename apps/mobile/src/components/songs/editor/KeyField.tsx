@@ -72,7 +72,7 @@ export function KeyField({ control }: Pick<SongForm, 'control'>) {
                   label={key}
                   aria-label={formatKey(key)}
                   chosen={key === chosen}
-                  className="w-1/4 px-0.5"
+                  className="min-w-20 grow basis-1/4 px-0.5"
                   onPress={() => choose(key)}
                 />
               ))}

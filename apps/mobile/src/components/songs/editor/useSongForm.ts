@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, type NavigationAction } from '@react-navigation/native';
 import { songInputSchema, type Song } from '@roomtone/core';
 import { useState } from 'react';
 import { useGuardedExit } from '@/hooks/useGuardedExit';
@@ -14,15 +14,16 @@ export function useSongForm(song: Song, isNew: boolean) {
   const [opened] = useState(song);
   const { title, artist, body, keyOverride, bpm, durationSec } = opened;
 
+  const [exit, leave] = useState<NavigationAction>();
   const form = useSchemaForm(
     songInputSchema,
     { title, artist, body, keyOverride, bpm, durationSec },
-    async (input): Promise<void> => {
+    async (input) => {
       await saveSong(opened, input);
       leave(isNew ? StackActions.replace('Song', { songId: opened.id }) : StackActions.pop());
     },
   );
-  const leave = useGuardedExit(form.unsaved);
+  useGuardedExit(form.unsaved, exit);
 
   async function remove() {
     const sure = await confirm({
