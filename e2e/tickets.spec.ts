@@ -61,7 +61,7 @@ test('acceptance 11: two pass-fee $10 tickets add the 50¢ platform fee, and pay
   await buyer.close();
 
   await button(app, /^Ticket sales/).click();
-  await expect(text(app, '2 of 150')).toBeVisible();
+  await expect(text(app, '2 of 150 sold')).toBeVisible();
   await expect(text(app, '$20.00')).toHaveCount(2);
 });
 

@@ -1,5 +1,5 @@
 import { advancedGig, bookedGig } from '../../apps/server/test/gigs/support';
-import { publishPage, tier } from '../../apps/server/test/tickets/support';
+import { checkOut, publishPage, tier } from '../../apps/server/test/tickets/support';
 import { headlineGig } from '../../dev/demo/gigs';
 import { buyTickets, connectPayouts } from '../../dev/demo/pretend-stripe';
 import { button, expect, field, shoot, test, text } from '../support/shots';
@@ -31,6 +31,14 @@ test('a show that is selling', async ({ open, cast }) => {
   await shootOnce(app, 'Tier 1', 'tickets-editor');
   await shootOnce(app, 'Published', 'tickets-fees');
 
+  await app.goto(`/gigs/gig/${id}`);
+  await shootOnce(app, 'Door list', 'tickets-on-gig');
+  await app.goto('/venue/settings');
+  await shootOnce(app, /can take charges/, 'tickets-payouts');
+
+  await app.goto('about:blank');
+  await app.setContent(await cast.olive.get(`/gigs/${id}/door/printable`));
+  await shoot(app, 'tickets-door-print');
   await app.goto((await cast.olive.get(`/gigs/${id}/tickets`)).page.url);
   await shoot(app, 'tickets-page', { fullPage: true });
 });
@@ -63,6 +71,7 @@ test('a venue’s first ticket page', async ({ open, world }) => {
 test('buying, the door and a cancellation', async ({ open, world, mailTo }) => {
   const { owner, gig, tickets, asOwner } = await showOnSale(world);
   const buyer = await open(tickets.url);
+  const replaced = await checkOut(tickets, { email: 'ada@example.com' });
   await orderTickets(buyer, 2, 'ada@example.com');
   await button(buyer, 'Decline the card').click();
   await shootOnce(buyer, /Your card was declined/, 'tickets-pay', { fullPage: true });
@@ -74,7 +83,8 @@ test('buying, the door and a cancellation', async ({ open, world, mailTo }) => {
   await buyer.reload();
   await shoot(buyer, 'tickets-ticket', { fullPage: true });
 
-  for (const name of ['Eli Brandt', 'Hana Sato', LONG_NAME]) await buyTickets(tickets, { name });
+  for (const name of ['Eli Brandt', 'Hana Sato', LONG_NAME])
+    await buyTickets(tickets, { name, email: `${name.split(' ')[0]}@example.com` });
   const [eli] = (await owner.get(`/gigs/${gig.id}/orders?q=brandt`)).items;
   await owner.post(`/orders/${eli.id}/refund`);
   for (const { id } of (await owner.get(`/gigs/${gig.id}/door?limit=3`)).items)
@@ -99,6 +109,8 @@ test('buying, the door and a cancellation', async ({ open, world, mailTo }) => {
 
   await buyer.reload();
   await shoot(buyer, 'tickets-refunded', { fullPage: true });
+  await buyer.goto(replaced.orderUrl);
+  await shoot(buyer, 'tickets-hold-ended');
   await buyer.goto(tickets.url);
   await shoot(buyer, 'tickets-page-cancelled');
   await buyer.goto('about:blank');

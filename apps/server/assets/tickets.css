@@ -99,7 +99,7 @@
 }
 .tier {
   display: grid;
-  grid-template-columns: auto 1fr auto;
+  grid-template-columns: auto 1fr;
   align-items: center;
   gap: 2px 10px;
   padding: 14px 12px;
@@ -111,12 +111,16 @@
   width: 20px;
   height: 20px;
 }
+.tier .spread {
+  flex-wrap: wrap;
+  gap: 2px 8px;
+}
 .tier .amount {
   color: var(--primary);
   font-size: 1.0625rem;
 }
 .tier .caption {
-  grid-column: 2 / -1;
+  grid-column: 2;
 }
 .tier .scarce {
   color: var(--waiting);

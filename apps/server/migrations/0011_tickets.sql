@@ -67,6 +67,7 @@ CREATE TABLE orders (
 CREATE INDEX ON orders (tier_id);
 CREATE INDEX ON orders (gig_id, held_until) WHERE seats = 'held';
 CREATE INDEX ON orders (gig_id, paid_at, id) WHERE paid_at IS NOT NULL;
+CREATE INDEX ON orders (gig_id, left(search_text, 60), id) WHERE paid_at IS NOT NULL;
 
 CREATE FUNCTION count_seats() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE

@@ -1,7 +1,7 @@
 import { countOf, formatCents, type TicketPageDraft } from '@roomtone/core';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 import { ticketsApi } from '@/api/ticketsApi';
 import { useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';

@@ -66,6 +66,9 @@ test('cancelling stops sales and refunds everyone, also a payment that lands aft
     'Show cancelled: The Late Ferries',
   ]);
   expect(await lettersTo(server, slow.email)).toEqual(['Show cancelled: The Late Ferries']);
+
+  await show.owner.patch(`/gigs/${show.gig.id}`, { status: 'confirmed' });
+  expect((await show.hold()).status).toBe(404);
 });
 
 test('refunds wait out an outage, and buyers hear of the cancellation meanwhile', async () => {

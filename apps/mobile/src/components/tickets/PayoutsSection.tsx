@@ -80,7 +80,7 @@ export function PayoutsSection() {
     <View className="gap-3">
       <SectionHeading
         title="Payouts"
-        caption={`Roomtone takes ${PLATFORM_FEE_CENTS}¢ a ticket. No percentage, no monthly fee.`}
+        caption={`Roomtone takes ${PLATFORM_FEE_CENTS}¢ a ticket, and nothing else.`}
       />
       <PayoutsCard venueId={useVenue().id} />
     </View>

@@ -1,6 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
-import * as Linking from 'expo-linking';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { MenuSheet } from '@/components/common';
 import type { SheetControl } from '@/hooks/useSheet';
 import { showToast } from '@/stores/toastStore';
@@ -9,7 +8,7 @@ export function TicketLinkSheet({ url, ...sheet }: SheetControl['props'] & { url
   return (
     <MenuSheet
       title="Ticket page"
-      caption={url}
+      caption="Buyers need no account."
       items={[
         { title: 'Open the page', icon: 'open-outline', onPress: () => Linking.openURL(url) },
         {

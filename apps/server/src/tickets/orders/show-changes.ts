@@ -38,6 +38,9 @@ export class ShowChanges implements OnModuleInit {
     if (after.status === 'cancelled' && before.status !== 'cancelled') {
       await this.refunds.startAll(gigId);
       await this.holds.endAll(gigId);
+    } else if (before.status === 'cancelled') {
+      // A revived show goes back on sale only when the venue says so.
+      if (after.status !== 'cancelled') await this.shows.unpublish(gigId);
     } else if (after.date !== before.date && after.status !== 'played' && (await this.shows.find(gigId))) {
       await this.jobs.send(ANNOUNCE_MOVE, { gigId });
     }

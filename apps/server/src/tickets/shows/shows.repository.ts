@@ -49,6 +49,10 @@ export class ShowsRepository {
       ON CONFLICT (gig_id) DO UPDATE SET fee_mode = excluded.fee_mode, published = excluded.published`);
   }
 
+  unpublish(gigId: string) {
+    return this.db.run(sql`UPDATE ticket_pages SET published = false WHERE gig_id = ${gigId}`);
+  }
+
   async saveTiers(gigId: string, { tiers }: TicketPageDraft): Promise<void> {
     const kept = tiers.flatMap((tier) => tier.id ?? []);
     await this.db.run(

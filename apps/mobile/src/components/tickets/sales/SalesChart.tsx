@@ -51,6 +51,8 @@ export function SalesChart({ days, sold }: { days: SalesSummary['days']; sold: n
               endSpacing={0}
               maxValue={scaleFor(sold)}
               noOfSections={SECTIONS}
+              // Left alone, the chart runs unseen animations for four seconds.
+              animationDuration={0}
               disableScroll
               hideDataPoints
               areaChart

@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components/common';
 import { useSaveTicketPage } from '@/hooks/useTickets';
-import { outOf, SALE_STATES } from '../saleStates';
+import { SALE_STATES } from '../saleStates';
 import { MoneyLines } from './MoneyLines';
 import { RefundProgress } from './RefundProgress';
 import { SalesChart } from './SalesChart';
@@ -63,7 +63,11 @@ export function SalesOverview({ gigId, setup, page, sales, onShare }: SalesOverv
       )}
       {refunding && <RefundProgress gigId={gigId} refunds={sales.refunds} />}
       <View className="flex-row gap-3">
-        <StatCard icon="ticket" value={outOf(page.sold, page.quantity)} label="Sold" />
+        <StatCard
+          icon="ticket"
+          value={page.sold.toLocaleString('en-US')}
+          label={`of ${page.quantity.toLocaleString('en-US')} sold`}
+        />
         <StatCard icon="wallet" value={formatCents(sales.netCents)} label="After fees" />
       </View>
       {page.sold > 0 && page.state !== 'cancelled' && <SalesChart days={sales.days} sold={page.sold} />}
