@@ -34,8 +34,8 @@ test('a set becomes a PDF in its keys, with margins, and is shared under its nam
   await screen.findByRole('tab', { name: /^Sets/ });
   await openLink(`sets/set/${set.id}`);
   await screen.findByText('Offline');
-  await userEvent.press(screen.getByRole('button', { name: 'Share or export' }));
-  await userEvent.press(await screen.findByRole('button', { name: /^With charts/ }));
+  await userEvent.press(screen.getByLabelText('Share or export'));
+  await userEvent.press(await screen.findByText('With charts'));
 
   const shared = 'file:///app/cache/Fri Sat with charts.pdf';
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(shared, { mimeType: 'application/pdf' }));

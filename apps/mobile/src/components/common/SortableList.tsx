@@ -85,6 +85,8 @@ export function SortableList<Item>({
       inactiveItemOpacity={1}
       scrollableRef={scrollRef}
       autoScrollActivationOffset={[EDGE, EDGE + footroom]}
+      autoScrollMaxOverscroll={[EDGE, EDGE + footroom]}
+      autoScrollMaxVelocity={2000}
       onDragEnd={({ data, fromIndex, toIndex }) => {
         if (fromIndex !== toIndex) onReorder(data);
       }}
