@@ -1,15 +1,13 @@
 import { embedCode, EMBEDS, type EmbedKind } from '@roomtone/core';
-import { setStringAsync } from 'expo-clipboard';
 import { Linking, View } from 'react-native';
 import { Button, Card, Loaded, SectionHeading, Text } from '@/components/common';
 import { BackHeader, Screen } from '@/components/layout';
 import { useVenueSettings } from '@/hooks/useVenueSettings';
-import { showToast } from '@/stores/toastStore';
+import { copyText } from '@/services/clipboard';
 
 function EmbedCard({ kind, url, purpose }: { kind: EmbedKind; url: string; purpose: string }) {
   const { title } = EMBEDS[kind];
   const code = embedCode(kind, url);
-  const copy = () => setStringAsync(code).then(() => showToast('Code copied'));
   return (
     <Card className="gap-3 p-4">
       <SectionHeading title={title} caption={purpose} />
@@ -25,7 +23,12 @@ function EmbedCard({ kind, url, purpose }: { kind: EmbedKind; url: string; purpo
           aria-label={`Preview: ${title}`}
           onPress={() => Linking.openURL(url)}
         />
-        <Button label="Copy code" aria-label={`Copy code: ${title}`} className="flex-1" onPress={copy} />
+        <Button
+          label="Copy code"
+          aria-label={`Copy code: ${title}`}
+          className="flex-1"
+          onPress={() => copyText(code, 'Code')}
+        />
       </View>
     </Card>
   );
