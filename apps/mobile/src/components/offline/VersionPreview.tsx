@@ -1,9 +1,8 @@
 import { inSection, joinDetails } from '@roomtone/core';
-import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
 import { IconButton, Text } from '@/components/common';
+import { copyText } from '@/services/clipboard';
 import { titleOf, type SongOrSet } from '@/services/offline/records';
-import { showToast } from '@/stores/toastStore';
 
 function textOf(record: SongOrSet): string {
   if ('body' in record) {
@@ -22,11 +21,7 @@ function textOf(record: SongOrSet): string {
 
 /** One version of a song or set list as plain text, to read and to copy from. */
 export function VersionPreview({ record }: { record: SongOrSet }) {
-  async function copy() {
-    await setStringAsync('body' in record ? record.body : textOf(record));
-    showToast('Text copied');
-  }
-
+  const copy = () => copyText('body' in record ? record.body : textOf(record), 'Text');
   return (
     <View className="rounded-card bg-faint pb-4 pl-4">
       <View className="flex-row items-center gap-2 pr-1 pt-1">

@@ -1,11 +1,10 @@
 import type { SetList } from '@roomtone/core';
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { View } from 'react-native';
 import { Button, IconButton, SwitchRow, Text } from '@/components/common';
+import { copyText } from '@/services/clipboard';
 import { switchShareLink } from '@/services/sets/setEdits';
 import { confirm } from '@/stores/confirmStore';
-import { showToast } from '@/stores/toastStore';
 
 const TURN_OFF = {
   title: 'Turn this link off?',
@@ -13,11 +12,6 @@ const TURN_OFF = {
   action: 'Turn off',
   destructive: true,
 };
-
-async function copy(link: string) {
-  await setStringAsync(link);
-  showToast('Link copied');
-}
 
 export function ShareLink({ set }: { set: SetList }) {
   const { shareUrl } = set;
@@ -48,7 +42,12 @@ export function ShareLink({ set }: { set: SetList }) {
               onPress={() => openURL(shareUrl)}
             />
           </View>
-          <Button icon="copy-outline" label="Copy link" className="mt-1" onPress={() => copy(shareUrl)} />
+          <Button
+            icon="copy-outline"
+            label="Copy link"
+            className="mt-1"
+            onPress={() => copyText(shareUrl, 'Link')}
+          />
         </>
       )}
     </View>
