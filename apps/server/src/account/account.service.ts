@@ -4,6 +4,7 @@ import { Database } from '../database/database';
 import { invalidField } from '../http/errors';
 import { MembersRepository } from '../members/members.repository';
 import { handoverProblem } from '../members/role-rules';
+import { BandsService } from '../workspaces/bands.service';
 import { WorkspacesRepository } from '../workspaces/workspaces.repository';
 import { AccountRepository } from './account.repository';
 
@@ -12,6 +13,7 @@ export class AccountService {
   constructor(
     private readonly accounts: AccountRepository,
     private readonly workspaces: WorkspacesRepository,
+    private readonly bands: BandsService,
     private readonly members: MembersRepository,
     private readonly db: Database,
   ) {}
@@ -37,7 +39,7 @@ export class AccountService {
 
       const { obstacles, soloBands } = await this.deletionOutlook(user);
       if (obstacles.length) throw new ConflictException(obstacles.join(' '));
-      for (const band of soloBands) await this.workspaces.removeBand(band.id);
+      for (const band of soloBands) await this.bands.disband(band);
       await this.accounts.remove(user);
     });
   }

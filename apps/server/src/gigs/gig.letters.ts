@@ -41,6 +41,13 @@ export function gigChangedLetter(before: GigSummary, after: GigSummary): Letter 
 export const offTheBillLetter = (gig: GigSummary, actName: string) =>
   gigLetter(gig, 'Off the bill', `${gig.venueName} has taken ${actName} off this bill.`);
 
+export const bandGoneLetter = (gig: GigSummary, bandName: string) =>
+  gigLetter(
+    gig,
+    `${bandName} left Roomtone`,
+    'They are still on this bill by name, but their advance and guest list are gone. Check that they still mean to play.',
+  );
+
 /** `advance` is as it stood just before this sending. */
 export function advanceLetter(gig: GigSummary, actName: string, { changedParts }: Advance): Letter {
   return changedParts.length

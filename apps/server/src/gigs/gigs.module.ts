@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module';
+import { WorkspacesModule } from '../workspaces/workspaces.module';
 import { AdvanceLinks } from './advances/advance-links';
 import { AdvancePageController } from './advances/advance-page.controller';
 import { AdvanceSender } from './advances/advance-sender';
@@ -24,7 +25,7 @@ import { HistoryController } from './history/history.controller';
 import { PerformancesRepository } from './history/performances.repository';
 
 @Module({
-  imports: [MediaModule],
+  imports: [MediaModule, WorkspacesModule],
   controllers: [
     GigsController,
     BillController,

@@ -35,6 +35,9 @@ const GIG_WITH_BILL = sql`
     WHERE act.gig_id = gigs.id ORDER BY position
   ) AS bill`;
 
+const isComing = (now: Date) =>
+  sql`status IN ('hold', 'confirmed') AND date >= (${now}::timestamptz AT TIME ZONE time_zone)::date`;
+
 @Injectable()
 export class GigsRepository {
   constructor(private readonly db: Database) {}
@@ -80,10 +83,15 @@ export class GigsRepository {
   }
 
   comingAt(venueId: string, now: Date) {
-    return this.db.many<{ id: string }>(sql`
-      SELECT id FROM gigs
-      WHERE venue_id = ${venueId} AND status IN ('hold', 'confirmed')
-        AND date >= (${now}::timestamptz AT TIME ZONE time_zone)::date`);
+    return this.db.many<{ id: string }>(
+      sql`SELECT id FROM gigs WHERE venue_id = ${venueId} AND ${isComing(now)}`,
+    );
+  }
+
+  comingWith(bandId: string, now: Date) {
+    return this.db.many<GigRecord>(sql`
+      SELECT ${GIG_WITH_BILL} FROM gigs
+      WHERE id IN (SELECT gig_id FROM gig_acts WHERE band_id = ${bandId}) AND ${isComing(now)}`);
   }
 
   /** Adds nothing where the venue has a gig that night. */

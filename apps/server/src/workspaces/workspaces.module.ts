@@ -7,6 +7,6 @@ import { WorkspacesRepository } from './workspaces.repository';
 @Module({
   controllers: [WorkspacesController, TimeZonesController],
   providers: [BandsService, WorkspacesRepository],
-  exports: [WorkspacesRepository],
+  exports: [BandsService, WorkspacesRepository],
 })
 export class WorkspacesModule {}

@@ -103,6 +103,14 @@ describe('a gig', () => {
     expect((await musician.get(log)).items).toHaveLength(1);
   });
 
+  test.for(['band', 'account'])('mails its venue when a booked act deletes its %s', async (what) => {
+    const { owner, musician, band, gig } = await bookedGig(server);
+    const proof = { name: band.name, email: musician.user.email };
+    await musician.send('DELETE', what === 'band' ? `/bands/${band.id}` : '/me', proof);
+    expect((await server.mailer.latest(owner.user.email, /left Roomtone/)).text).toContain(gig.id);
+    expect(await namesOn(owner, gig)).toEqual([band.name]);
+  });
+
   test('follows changes of name, and outlives a deleted band or venue', async () => {
     const { owner, venue, band, gig } = await advancedGig(server, undefined, { date: inDays(-9) });
     const noor = await server.person();

@@ -15,8 +15,8 @@ function DeleteBandForm({ band }: { band: Workspace }) {
   return (
     <>
       <Text color="muted">
-        Its recordings, songs, set lists and schedule are deleted for every member. Shows booked at a venue
-        are not cancelled. This cannot be undone.
+        Its recordings, songs, set lists and schedule are deleted for every member. Venues that have booked
+        you are told, but no show is cancelled. This cannot be undone.
       </Text>
       <FormField
         control={form.control}
