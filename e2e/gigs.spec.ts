@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { advancedGig, inDays, plainPicture } from '../apps/server/test/gigs/support';
 import { drag } from './support/sets';
-import { button, expect, field, sheet, tab, test, text } from './support/test';
+import { button, cutSignal, expect, field, sheet, tab, test, text } from './support/test';
 import { dayOnCalendar, venueAndBand } from './support/venues';
 
 async function pickPictures(page, control, count = 1) {
@@ -175,4 +175,21 @@ test('staff build the bill, fill in an outside act’s advance, comment and canc
   await fromMenu(desk, 'Mark as confirmed');
   await button(desk, 'Bring it back').click();
   await expect(text(desk, 'Confirmed')).toBeVisible();
+});
+
+test('an opened gig reads without signal, until the band is taken off its bill', async ({ open, world }) => {
+  const { owner, musician, band, gig, actId } = await advancedGig(world, { runOfShow: '5:00 pm Load in' });
+  const phone = await open('/gigs', { as: musician, in: band });
+  await button(phone, /^The Lantern Room/).click();
+  await expect.poll(() => phone.evaluate(() => JSON.stringify(localStorage))).toContain('Load in');
+
+  const restoreSignal = await cutSignal(phone);
+  await phone.goto('/gigs');
+  await button(phone, /^The Lantern Room/).click();
+  await expect(text(phone, 'Load in')).toBeVisible();
+
+  await owner.delete(`/gigs/${gig.id}/bill/${actId}`);
+  await restoreSignal();
+  await phone.reload();
+  await expect(text(phone, 'Not allowed')).toBeVisible();
 });

@@ -11,6 +11,7 @@ import type {
 } from '@roomtone/core';
 import { useQuery } from '@tanstack/react-query';
 import { gigsApi } from '@/api/gigsApi';
+import { isVerdict } from '@/services/offline/verdicts';
 import { queryClient, refresh } from '@/services/queryClient';
 import { useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';
@@ -32,10 +33,18 @@ export const useGigs = (workspaceId: string, when: GigQuery['when']) =>
   usePagedQuery({
     queryKey: [workspaceId, 'gigs', when],
     fetchPage: (cursor) => gigsApi.list(workspaceId, when, cursor),
+    offline: when === 'upcoming',
   });
 
-export const useGig = (gigId: string) =>
-  useQuery({ queryKey: useGigKey(gigId), queryFn: () => gigsApi.get(gigId) });
+export function useGig(gigId: string) {
+  const { data, error, refetch } = useQuery({
+    queryKey: useGigKey(gigId),
+    queryFn: () => gigsApi.get(gigId),
+    meta: { offline: true },
+  });
+  // A band that was taken off the bill must not go on reading "Confirmed" from its stored copy.
+  return { data: isVerdict(error) ? undefined : data, error, refetch };
+}
 
 export const useCreateGig = (workspace: Workspace) =>
   useChange((gig: NewBandGig | NewVenueGig) => gigsApi.create(workspace, gig), [workspace.id]);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isUnreachable } from '@/api/errors';
 import { Notice, Pill, Row, RowCard } from '@/components/common';
 import { useSheet } from '@/hooks/useSheet';
 import { useGigTickets, useTicketSales } from '@/hooks/useTickets';
@@ -17,7 +18,7 @@ export function GigTickets({ gig: { id: gigId } }: { gig: { id: string } }) {
   const { data, error, refetch } = useGigTickets(gigId);
   const link = useSheet();
   if (!data)
-    return error ? (
+    return error && !isUnreachable(error) ? (
       <Notice message="Tickets did not load." action={{ label: 'Retry', onPress: refetch }} />
     ) : null;
 

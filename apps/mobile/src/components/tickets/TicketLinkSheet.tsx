@@ -1,8 +1,7 @@
-import * as Clipboard from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 import { MenuSheet } from '@/components/common';
 import type { SheetControl } from '@/hooks/useSheet';
-import { showToast } from '@/stores/toastStore';
+import { copyText } from '@/services/clipboard';
 
 export function TicketLinkSheet({ url, ...sheet }: SheetControl['props'] & { url: string }) {
   return (
@@ -14,7 +13,7 @@ export function TicketLinkSheet({ url, ...sheet }: SheetControl['props'] & { url
         {
           title: 'Copy link',
           icon: 'copy-outline',
-          onPress: () => Clipboard.setStringAsync(url).then(() => showToast('Link copied')),
+          onPress: () => copyText(url, 'Link'),
         },
         { title: 'Send to…', icon: 'share-outline', onPress: () => Share.share({ message: url }) },
       ]}

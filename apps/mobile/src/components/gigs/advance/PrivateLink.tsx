@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Linking, View } from 'react-native';
 import { Button, Card, IconButton, Row } from '@/components/common';
 import { useRevokeGigLink } from '@/hooks/useGigs';
+import { copyText } from '@/services/clipboard';
 import { confirm } from '@/stores/confirmStore';
-import { showToast } from '@/stores/toastStore';
 
 const REVOKE = {
   title: 'Revoke this link?',
@@ -14,7 +13,7 @@ const REVOKE = {
 
 export function PrivateLink({ gigId, url }: { gigId: string; url: string }) {
   const revoke = useRevokeGigLink(gigId);
-  const copy = () => setStringAsync(url).then(() => showToast('Link copied'));
+  const copy = () => copyText(url, 'Link');
   return (
     <Card className="gap-1 px-4 pb-4 pt-1">
       <Row
