@@ -1,12 +1,11 @@
 import type { OpenMic } from '@roomtone/core';
-import * as Clipboard from 'expo-clipboard';
 import { Linking, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Button, Hero, Loaded, Sheet } from '@/components/common';
 import { useQrCode } from '@/hooks/useOpenMics';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import type { SheetControl } from '@/hooks/useSheet';
-import { showToast } from '@/stores/toastStore';
+import { copyText } from '@/services/clipboard';
 
 function QrCode({ night }: { night: OpenMic }) {
   useScreenAwake();
@@ -29,16 +28,16 @@ function QrCode({ night }: { night: OpenMic }) {
 }
 
 export function QrSheet({ sheet, night }: { sheet: SheetControl; night: OpenMic }) {
-  async function copyLink() {
-    await Clipboard.setStringAsync(night.formUrl);
-    showToast('Link copied');
-  }
-
   return (
     <Sheet {...sheet.props} title="Scan to sign up" caption={night.title}>
       <QrCode night={night} />
       <View className="flex-row gap-3">
-        <Button kind="soft" label="Copy link" className="flex-1" onPress={copyLink} />
+        <Button
+          kind="soft"
+          label="Copy link"
+          className="flex-1"
+          onPress={() => copyText(night.formUrl, 'Link')}
+        />
         <Button
           kind="soft"
           label="Open form"
