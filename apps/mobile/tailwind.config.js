@@ -11,6 +11,8 @@ module.exports = {
     colors: { ...tokenColors, transparent: 'transparent' },
     extend: {
       spacing: { gutter: '24px' },
+      // On phones the preset would make `border-hairline` a width on all four sides, besides our colour.
+      borderWidth: { hairline: undefined },
       borderRadius: {
         field: '10px',
         button: '12px',
