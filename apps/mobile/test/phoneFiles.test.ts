@@ -6,7 +6,7 @@ import { Directory, disk, File, network, resetDisk } from './mocks/fileSystem';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const OUTGOING = { fileName: 'Slow Tide.mp3', mimeType: 'audio/mpeg' };
+const OUTGOING = { fileName: 'Slow Tide [live].mp3', mimeType: 'audio/mpeg' };
 
 beforeEach(resetDisk);
 
@@ -45,7 +45,9 @@ test('a download appears only when whole, and a cancelled one ends though its ta
 test('a file leaves the app under a readable name, on Android also into a picked folder', async () => {
   await phoneFiles.writeText('kept/a.mp3', 'sound');
   await phoneFiles.share('kept/a.mp3', OUTGOING);
-  expect(shareAsync).toHaveBeenCalledWith('file:///app/cache/Slow Tide.mp3', { mimeType: 'audio/mpeg' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///app/cache/Slow%20Tide%20%5Blive%5D.mp3', {
+    mimeType: 'audio/mpeg',
+  });
 
   if (Platform.OS === 'ios') return expect(phoneFiles.saveToFolder).toBeUndefined();
   Directory.pickDirectoryAsync.mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' });
@@ -53,6 +55,6 @@ test('a file leaves the app under a readable name, on Android also into a picked
   expect(await phoneFiles.saveToFolder('kept/a.mp3', OUTGOING)).toBe(true);
   expect([...disk.keys()]).toEqual([
     'file:///app/documents/kept/a.mp3',
-    'content://picked-folder/Slow Tide.mp3',
+    'content://picked-folder/Slow Tide [live].mp3',
   ]);
 });

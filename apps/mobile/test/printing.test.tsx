@@ -37,7 +37,7 @@ test('a set becomes a PDF in its keys, with margins, and is shared under its nam
   await userEvent.press(screen.getByLabelText('Share or export'));
   await userEvent.press(await screen.findByText('With charts'));
 
-  const shared = 'file:///app/cache/Fri Sat with charts.pdf';
+  const shared = 'file:///app/cache/Fri%20Sat%20with%20charts.pdf';
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(shared, { mimeType: 'application/pdf' }));
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: expect.stringMatching(/charset="utf-8".*E\/G#.*Огни/s),

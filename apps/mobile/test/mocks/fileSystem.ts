@@ -43,12 +43,14 @@ export class File {
     this.uri = join(parts);
   }
   get name() {
-    return this.uri.split('/').at(-1);
+    return decodeURIComponent(this.uri.split('/').at(-1));
   }
   get parentDirectory() {
     return new Directory(folderOf(this.uri));
   }
   get exists() {
+    // Android parses a file's address strictly.
+    if (/^file:.*[[\]]/.test(this.uri)) throw new Error('Illegal character in path');
     return disk.has(this.uri);
   }
   get size() {

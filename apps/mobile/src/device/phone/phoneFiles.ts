@@ -9,6 +9,9 @@ const NEXT = '.next';
 
 export const storedFile = (name: string) => new File(Paths.document, name);
 
+/** Escaped here, since the library leaves square brackets as they are and Android refuses them. */
+const namedInCache = (fileName: string) => new File(Paths.cache.uri + encodeURIComponent(fileName));
+
 function discard(file: File): void {
   if (file.exists) file.delete();
 }
@@ -28,7 +31,7 @@ export async function storeWhole(name: string, fill: (draft: File) => Promise<un
 }
 
 export async function shareCopy(file: File, { fileName, mimeType }: Outgoing): Promise<void> {
-  const copy = new File(Paths.cache, fileName);
+  const copy = namedInCache(fileName);
   await file.copy(copy, { overwrite: true });
   await shareAsync(copy.uri, { mimeType });
 }
@@ -46,7 +49,7 @@ async function saveToFolder(name: string, { fileName }: Outgoing): Promise<boole
   const folder = await pickFolder();
   if (!folder) return false;
   // A copy into a picked folder takes the name of its source.
-  const named = new File(Paths.cache, fileName);
+  const named = namedInCache(fileName);
   try {
     await storedFile(name).copy(named, { overwrite: true });
     await named.copy(folder, { overwrite: true });
