@@ -147,3 +147,14 @@ test('a sign-in that expires does not end the recording', async () => {
   await waitFor(() => expect(storedEntries()).toMatchObject([{ stage: 'queued' }]));
   expect(sentFields()).toEqual([]);
 });
+
+test('a window that Android closes in mid-song leaves the take saved, and the recorder free', async () => {
+  await startRecording();
+  recorder.hear(30);
+  await screen.unmount();
+  await waitFor(() => expect(storedEntries()).toMatchObject([{ stage: 'queued' }]));
+  expect(mode().allowsRecording).toBe(false);
+
+  await startRecording();
+  expect(recorder.isRecording).toBe(true);
+});

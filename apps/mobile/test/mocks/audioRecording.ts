@@ -41,14 +41,18 @@ export const recorder = {
     const event = { isFinished: true, hasError: false, error: null, url: recorder.uri, ...status };
     setTimeout(() => [...listeners].forEach((listener) => listener(event)));
   },
-  finish(status) {
+  reset() {
     Object.assign(recorder, { isRecording: false, prepared: false, durationMillis: 0 });
+  },
+  finish(status) {
+    recorder.reset();
     recorder.emit(status);
   },
 };
 
 export function useAudioRecorder(_options, listener) {
   useEffect(() => recorder.addListener('recordingStatusUpdate', listener).remove, [listener]);
+  useEffect(() => recorder.reset, []);
   return recorder;
 }
 

@@ -6,8 +6,8 @@ import { Notice } from '@/components/common';
 import { useLiveTake } from '@/hooks/useRecorder';
 import { useCurrentWorkspaces } from '@/hooks/useWorkspaces';
 import { microphone } from '@/services/capture/microphone';
-import { onRecorderStatus, saveRecording } from '@/services/capture/recording';
-import { RECORDING_FORMAT } from '@/services/capture/recordingFormat';
+import { onRecorderReleased, onRecorderStatus, saveRecording } from '@/services/capture/recording';
+import { M4A_FORMAT } from '@/services/capture/recordingFormat';
 import { useAccountStore } from '@/stores/accountStore';
 
 /**
@@ -15,8 +15,13 @@ import { useAccountStore } from '@/stores/accountStore';
  * a recording outlasts the sign-in or the band that led to it, this is also the way to save it.
  */
 export function RecorderHost() {
-  const recorder = useAudioRecorder(RECORDING_FORMAT, onRecorderStatus);
-  useEffect(() => microphone.attach(recorder), [recorder]);
+  // A format that iOS refused here would end the app at launch. Each file is given its own later.
+  const recorder = useAudioRecorder(M4A_FORMAT, onRecorderStatus);
+  useEffect(() => {
+    microphone.attach(recorder);
+    // Android unmounts an app that is swiped away, and lets it run on.
+    return onRecorderReleased;
+  }, [recorder]);
 
   const live = useLiveTake();
   const signedIn = useAccountStore((account) => Boolean(account.session));

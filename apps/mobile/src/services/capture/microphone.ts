@@ -7,7 +7,7 @@ import {
 import { Platform } from 'react-native';
 import { device } from '@/device/device';
 import { enterRecordingMode } from '../audioMode';
-import { LONGEST_FILE_SEC, RECORDING_FORMAT } from './recordingFormat';
+import { LONGEST_FILE_SEC, M4A_FORMAT, RECORDING_FORMAT } from './recordingFormat';
 
 const FINISH_WAIT_MS = 2000;
 
@@ -18,9 +18,9 @@ function recorder(): AudioRecorder {
   return attached;
 }
 
-async function prepareAs({ inBackground = true, extension = RECORDING_FORMAT.extension }) {
+async function prepareAs({ inBackground = true, format = RECORDING_FORMAT }) {
   await enterRecordingMode({ inBackground });
-  await recorder().prepareToRecordAsync({ ...RECORDING_FORMAT, extension });
+  await recorder().prepareToRecordAsync(format);
   return { file: device().files.nameOfRecording(recorder().uri), inBackground };
 }
 
@@ -50,7 +50,7 @@ export const microphone = {
   /** A recording with less protection beats none: Android may refuse its service, and iOS the raw format. */
   prepare: () =>
     prepareAs({}).catch(() =>
-      prepareAs(Platform.OS === 'android' ? { inBackground: false } : { extension: '.m4a' }),
+      prepareAs(Platform.OS === 'android' ? { inBackground: false } : { format: M4A_FORMAT }),
     ),
 
   async start(): Promise<void> {

@@ -126,3 +126,9 @@ export function onRecorderStatus({ isFinished, hasError, mediaServicesDidReset }
     )
     .catch(showError);
 }
+
+/** For a recorder that is gone, and takes no more calls. */
+export function onRecorderReleased(): void {
+  const take = liveTake();
+  if (take) closeFile(take, meter.estimate(), { stopped: true }).finally(finish).catch(showError);
+}

@@ -20,3 +20,6 @@ export const RECORDING_FORMAT: RecordingOptions = {
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.MAX },
   web: {},
 };
+
+/** What every iPhone accepts. There the extension picks the container. */
+export const M4A_FORMAT: RecordingOptions = { ...RECORDING_FORMAT, extension: '.m4a' };
