@@ -3,6 +3,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
+import { colorScheme } from 'nativewind';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,6 +14,7 @@ import { AppNavigation } from '@/navigation/AppNavigation';
 import { launch } from '@/services/launch';
 import { queryClient } from '@/services/queryClient';
 import { useAccountStore } from '@/stores/accountStore';
+import { useAppearanceStore } from '@/stores/appearanceStore';
 import { fontFiles } from '@/theme/fonts';
 import { ThemeScope } from '@/theme/ThemeScope';
 
@@ -22,12 +24,12 @@ export function App({ device, serverUrl }: { device: Device; serverUrl: string }
   const [fontsReady, fontError] = useFonts(fontFiles);
   const launched = useAccountStore((account) => account.launched);
   const scheme = useChosenScheme();
+  const theme = useAppearanceStore((appearance) => appearance.theme);
   const ready = launched && (fontsReady || fontError !== null);
 
   useEffect(() => launch(device, serverUrl), [device, serverUrl]);
-  useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
-  }, [ready]);
+  // For what the system draws: pickers, share sheets and permission dialogs.
+  useEffect(() => colorScheme.set(theme), [theme]);
 
   if (!ready) return null;
   return (
@@ -35,7 +37,7 @@ export function App({ device, serverUrl }: { device: Device; serverUrl: string }
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
-            <ThemeScope scheme={scheme}>
+            <ThemeScope scheme={scheme} className="flex-1 bg-pageTop" onLayout={SplashScreen.hide}>
               <PortalProvider shouldAddRootHost={false}>
                 <AppNavigation />
               </PortalProvider>

@@ -28,3 +28,24 @@ test('a link moves the running app', async () => {
   await openLink('workspaces');
   expect(await screen.findByRole('button', { name: 'Create band' })).toBeOnTheScreen();
 });
+
+test('each new window follows its own link, but not a sign-in link that is spent', async () => {
+  const openBy = async (path, options?) => {
+    Linking.getInitialURL.mockResolvedValueOnce(`roomtone://${path}`);
+    await launchApp(options);
+  };
+  await openBy('sign-in?token=once', {
+    signedIn: false,
+    server: { 'POST /auth/verify': { token: 'bearer', user: vera } },
+  });
+  await screen.findByText('Hi, Vera');
+  await screen.unmount();
+
+  await openBy('sign-in?token=once');
+  await screen.findByRole('tab', { name: /^Rehearse/ });
+  expect(screen.queryByText('Use this sign-in link?')).toBeNull();
+  await screen.unmount();
+
+  await openBy('sign-in?token=another');
+  expect(await screen.findByText('Use this sign-in link?')).toBeOnTheScreen();
+});

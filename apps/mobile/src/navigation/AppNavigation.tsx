@@ -1,6 +1,6 @@
 import { PortalHost } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { ErrorNote, Loaded, type Loadable } from '@/components/common';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
@@ -21,8 +21,8 @@ import { reloadStale } from '@/services/queryClient';
 import { useAccountStore } from '@/stores/accountStore';
 import { useColors, useScheme } from '@/theme/ThemeScope';
 import { Home } from './Home';
-import { links, receiveLaunchLink } from './links';
-import { canShow, coveringScreens, Stack, stackScreen } from './stack';
+import { useLinks } from './links';
+import { canShow, coveringScreens, Stack, STACK_OPTIONS, stackScreen } from './stack';
 
 function RootStack({ workspaces }: { workspaces: Loadable<unknown> }) {
   const user = useAccountStore((account) => account.session?.user);
@@ -42,7 +42,7 @@ function RootStack({ workspaces }: { workspaces: Loadable<unknown> }) {
     );
   }
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {user?.displayName ? (
         // A change of band or venue closes every screen that showed the last one.
         <Stack.Group navigationKey={[current.workspace?.id, current.band?.id, current.venue?.id].join()}>
@@ -68,10 +68,9 @@ export function AppNavigation() {
   );
   const workspaces = useWorkspaces();
   const current = usePickedWorkspaces(workspaces.data);
-  const [linkReceived, setLinkReceived] = useState(false);
-  useEffect(() => void receiveLaunchLink().finally(() => setLinkReceived(true)), []);
+  const links = useLinks();
 
-  if (!linkReceived) return null;
+  if (!links) return null;
   return (
     <CurrentWorkspaces value={current}>
       <NavigationContainer

@@ -6,7 +6,7 @@ import { Dock } from '@/components/layout/Dock';
 import { TabBar, type TabItem } from '@/components/layout/TabBar';
 import { useCurrentWorkspaces } from '@/hooks/useWorkspaces';
 import type { TabName } from './screenTable';
-import { canShow, innerScreens, Stack, stackScreen, tabScreens } from './stack';
+import { canShow, innerScreens, Stack, STACK_OPTIONS, stackScreen, tabScreens } from './stack';
 
 const BottomTabs = createBottomTabNavigator();
 
@@ -25,9 +25,7 @@ const tabs = tabScreens.map((first) => ({
   TabStack: function TabStack() {
     const inner = innerScreens.filter(canShow(useCurrentWorkspaces()));
     return (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {[first, ...inner].map(stackScreen)}
-      </Stack.Navigator>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>{[first, ...inner].map(stackScreen)}</Stack.Navigator>
     );
   },
 }));

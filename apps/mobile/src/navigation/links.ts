@@ -1,5 +1,6 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
+import { useEffect, useState } from 'react';
 import { followSignInLink } from '@/services/account/signInLink';
 import { pickWorkspace } from '@/stores/workspaceStore';
 import { coveringScreens, innerScreens, tabScreens, type NamedScreen } from './stack';
@@ -26,13 +27,8 @@ function receive(url: string | null): string | null {
   return url;
 }
 
-let launchLink: Promise<string | null> | undefined;
-
-/** The link that launched the app. It is acted on once, however often this is called. */
-export const receiveLaunchLink = () => (launchLink ??= Linking.getInitialURL().then(receive));
-
 /** Links look like "roomtone://rehearse/poll/<id>?workspace=<id>": a tab and an inner screen, or a covering screen. */
-export const links: LinkingOptions<ParamListBase> = {
+const links: LinkingOptions<ParamListBase> = {
   prefixes: ['roomtone://'],
   config: {
     initialRouteName: 'Home',
@@ -43,7 +39,6 @@ export const links: LinkingOptions<ParamListBase> = {
       ...pathsOf(coveringScreens),
     },
   } as LinkingOptions<ParamListBase>['config'],
-  getInitialURL: receiveLaunchLink,
   subscribe(navigate) {
     const subscription = Linking.addEventListener('url', ({ url }) => {
       // A change of workspace rebuilds the screens, so the move waits a turn.
@@ -52,3 +47,17 @@ export const links: LinkingOptions<ParamListBase> = {
     return () => subscription.remove();
   },
 };
+
+/**
+ * Undefined until the link that opened the app has been acted on. Each mount asks anew, since Android
+ * opens a new window on a program that is still running.
+ */
+export function useLinks(): LinkingOptions<ParamListBase> | undefined {
+  const [ready, setReady] = useState<LinkingOptions<ParamListBase>>();
+  useEffect(() => {
+    void Linking.getInitialURL()
+      .then(receive, () => null)
+      .then((url) => setReady({ ...links, getInitialURL: () => url }));
+  }, []);
+  return ready;
+}

@@ -9,6 +9,9 @@ import type { ScreenEntry, TabName } from './screenTable';
 
 export const Stack = createNativeStackNavigator<ParamListBase>();
 
+/** From iOS 26 a swipe anywhere would mean Back, and take over drags along a waveform. */
+export const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export type NamedScreen = ScreenEntry & { name: string };
 
 const all: NamedScreen[] = Object.entries(screens).map(([name, entry]) => ({ name, ...entry }));

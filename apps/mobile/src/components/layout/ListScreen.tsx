@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button, Loaded, type Loadable } from '@/components/common';
 import { Page, useFootroom } from './Page';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -41,6 +41,7 @@ export function List<Item>({ query, items, top, empty, ...list }: ListProps<Item
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 24, paddingTop: 4, paddingBottom: useFootroom() }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       showsVerticalScrollIndicator={false}
       refreshControl={usePullToRefresh(refetch)}
       {...list}
