@@ -1,13 +1,16 @@
-import { networkInterfaces } from 'node:os';
+import { homedir, networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { createDatabase, DEV_DATABASE_URL, query } from '../apps/server/test/support/databases';
 import { World } from '../apps/server/test/support/world';
 import { seedDemo } from './demo';
-import { expo, ROOT } from './tools/expo';
+import { expo } from './tools/expo';
 import { watchServer } from './tools/watch-server';
 
 const forPhone = process.argv[2] === 'phone';
 const { PORT = '3000', PREVIEW_PORT = '8081' } = process.env;
+// Media belongs with its database, which outlives any one checkout.
+const mediaDir =
+  process.env.MEDIA_DIR ?? join(homedir(), '.local/share/roomtone', new URL(DEV_DATABASE_URL).pathname);
 
 function lanAddress(): string {
   const lan = Object.values(networkInterfaces())
@@ -28,7 +31,7 @@ async function start() {
     PUBLIC_URL: serverUrl,
     APP_URL: forPhone ? 'roomtone://' : `${previewUrl}/`,
     DATABASE_URL: DEV_DATABASE_URL,
-    MEDIA_DIR: process.env.MEDIA_DIR ?? join(ROOT, '.data/media'),
+    MEDIA_DIR: mediaDir,
     LOG_MAIL: 'true',
   });
 

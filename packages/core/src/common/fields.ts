@@ -29,6 +29,7 @@ export const daySchema = z.iso.date('Pick a date').refine(inOurEra, 'Pick a date
 export const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Pick a time' });
 export const momentSchema = z.iso
   .datetime({ offset: true, error: 'Pick a date and time' })
+  .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'No time zone has that offset')
   .refine(inOurEra, 'Pick a date between 1900 and 2199');
 export const timeZoneSchema = z
   .string('Pick a time zone')
