@@ -1,5 +1,6 @@
 import type { Take } from '@roomtone/core';
 import { sql, type Sql } from '../database/database';
+import { noteIsWithin } from './notes/note-times';
 
 export interface TakeRow extends Omit<
   Take,
@@ -24,7 +25,7 @@ export const selectTakes = (among: Sql, wanted: Sql) => sql`
       FROM users WHERE id = recording.created_by) AS created_by,
     (SELECT count(*) FROM notes
       WHERE recording_id = take.recording_id
-        AND at_sec BETWEEN take.start_sec AND coalesce(take.end_sec, 'Infinity')) AS note_count
+        AND ${noteIsWithin(sql`take.start_sec`, sql`take.end_sec`)}) AS note_count
   FROM (
     SELECT *, row_number() OVER (PARTITION BY session_date, song_id ORDER BY recorded_at, id) AS number
     FROM takes WHERE ${among}

@@ -1,6 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import type { Page, SessionQuery, Take, TakeChanges, TakeSession } from '@roomtone/core';
-import { z } from 'zod';
+import {
+  daySchema,
+  type Page,
+  type SessionQuery,
+  type Take,
+  type TakeChanges,
+  type TakeSession,
+} from '@roomtone/core';
 import { Access } from '../access/access';
 import { SONG } from '../access/resources';
 import { Clock } from '../common/clock';
@@ -26,7 +32,7 @@ export class TakesService {
     const dates = await this.sessions.datesBefore(
       bandId,
       query,
-      readCursor(query.cursor, z.iso.date()),
+      readCursor(query.cursor, daySchema),
       query.limit,
     );
     if (!dates.length) return { items: [], nextCursor: null };

@@ -41,6 +41,18 @@ test('"Next song" makes a take of each part, ignoring a double tap and a cut pas
   expect(await vera.get(`/takes/${takes[1].id}/notes`)).toMatchObject([{ atSec: 1, text: '' }]);
 });
 
+test('a note at either end of a take shows in that take alone', async () => {
+  const marks = [3, 6].map((atSec) => ({ kind: 'song', atSec }));
+  const { id } = await addTake(vera, await steps('a.wav'), { bandId, marks: [...marks, { atSec: 40 }] });
+  const takes = async () => (await vera.get(`/takes/${id}/recording`)).takes;
+  const [, middle] = await takes();
+  for (const atSec of [0, 3]) await vera.post(`/takes/${middle.id}/notes`, { atSec, text: 'Here' });
+
+  expect((await takes()).map((take) => take.noteCount)).toEqual([0, 2, 1]);
+  expect(await vera.get(`/takes/${id}/notes`)).toEqual([]);
+  expect(await vera.get(`/takes/${middle.id}/notes`)).toHaveLength(2);
+});
+
 test.for([['a.wav'], ['a.mp3', '-b:a 32k -ar 22050']])(
   '%s splits and joins again with nothing lost, notes included',
   async ([name, options]) => {

@@ -140,7 +140,7 @@ test('a stream address needs no token, but expires, cannot be altered, and ends 
   expect(await statusOf(streamUrl)).toBe(403);
 });
 
-test('the band sees a note; its author rewords it, an admin can remove it, and a mark is anyone’s', async () => {
+test('the band sees a note; its author or an admin rewords or removes it, and a mark is anyone’s', async () => {
   const [ben, dani] = [
     await server.join(await server.person('Ben'), band),
     await server.join(await server.person('Dani'), band),
@@ -151,6 +151,11 @@ test('the band sees a note; its author rewords it, an admin can remove it, and a
   expect((await dani.send('PATCH', `/notes/${note.id}`, { text: 'Late' })).status).toBe(403);
   expect((await dani.send('DELETE', `/notes/${note.id}`)).status).toBe(403);
   await dani.patch(`/notes/${mark.id}`, { text: 'That fill' });
+  await vera.patch(`/notes/${note.id}`, { text: 'On time' });
+  expect((await ben.get(`/takes/${take.id}/notes`))[0]).toMatchObject({
+    text: 'On time',
+    author: { id: vera.user.id },
+  });
   await vera.delete(`/notes/${note.id}`);
   expect(await ben.get(`/takes/${take.id}/notes`)).toMatchObject([
     { atSec: 3, text: 'That fill', author: { displayName: 'Dani' } },

@@ -33,8 +33,13 @@ export class NotesController {
   @Patch('notes/:id')
   @Member(NOTE)
   @ReturnsNothing()
-  reword(@Me() me: Caller, @Id() id: string, @Body({ schema: noteTextSchema }) { text }: NoteText) {
-    return this.notes.reword(me.id, id, text);
+  reword(
+    @Me() me: Caller,
+    @MyWorkspace() band: Workspace,
+    @Id() id: string,
+    @Body({ schema: noteTextSchema }) { text }: NoteText,
+  ) {
+    return this.notes.reword(me.id, band.role, id, text);
   }
 
   @Delete('notes/:id')

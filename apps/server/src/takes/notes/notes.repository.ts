@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { NewNote, TakeNote } from '@roomtone/core';
 import { Database, sql } from '../../database/database';
+import { END_MARGIN_SEC, noteIsWithin } from './note-times';
 
 const NOTE_FIELDS = sql`id, at_sec, text,
   (SELECT json_build_object('id', id, 'displayName', display_name) FROM users WHERE id = author_id) AS author`;
@@ -13,7 +14,7 @@ export class NotesRepository {
   between(recordingId: string, startSec: number, endSec: number | null) {
     return this.db.many<TakeNote>(sql`
       SELECT ${NOTE_FIELDS} FROM notes
-      WHERE recording_id = ${recordingId} AND at_sec BETWEEN ${startSec} AND ${endSec ?? Infinity}
+      WHERE recording_id = ${recordingId} AND ${noteIsWithin(sql`${startSec}`, sql`${endSec}`)}
       ORDER BY at_sec, created_at`);
   }
 
@@ -32,8 +33,9 @@ export class NotesRepository {
   }
 
   keepWithin(recordingId: string, durationSec: number) {
+    const lastSec = Math.max(0, durationSec - END_MARGIN_SEC);
     return this.db.run(
-      sql`UPDATE notes SET at_sec = ${durationSec} WHERE recording_id = ${recordingId} AND at_sec > ${durationSec}`,
+      sql`UPDATE notes SET at_sec = ${lastSec} WHERE recording_id = ${recordingId} AND at_sec > ${lastSec}`,
     );
   }
 

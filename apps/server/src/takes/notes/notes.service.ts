@@ -2,6 +2,7 @@ import { ConflictException, ForbiddenException, Injectable } from '@nestjs/commo
 import { NOT_ALLOWED, type NewNote, type Role, type TakeNote } from '@roomtone/core';
 import type { TakeRow } from '../take-rows';
 import { TakesRepository } from '../takes.repository';
+import { END_MARGIN_SEC } from './note-times';
 import { NotesRepository } from './notes.repository';
 
 const MOST_NOTES = 2000;
@@ -10,9 +11,6 @@ const inTakeTime = (note: TakeNote, take: TakeRow): TakeNote => ({
   ...note,
   atSec: Math.round((note.atSec - take.startSec) * 1000) / 1000,
 });
-
-/** A mark has no words yet, so it is anyone's to fill in or remove. */
-const isOpenTo = (userId: string, note: TakeNote) => !note.text || note.author?.id === userId;
 
 @Injectable()
 export class NotesService {
@@ -31,18 +29,24 @@ export class NotesService {
   async add(userId: string, takeId: string, { atSec, text }: NewNote): Promise<TakeNote> {
     const take = await this.takes.find(takeId);
     if (take.noteCount >= MOST_NOTES) throw new ConflictException(`A take holds at most ${MOST_NOTES} notes`);
-    const note = { text, atSec: Math.min(take.startSec + atSec, take.endSec ?? Infinity) };
+    const note = { text, atSec: Math.min(take.startSec + atSec, (take.endSec ?? Infinity) - END_MARGIN_SEC) };
     return inTakeTime(await this.notes.add(take.recordingId, userId, note), take);
   }
 
-  async reword(userId: string, id: string, text: string): Promise<void> {
-    if (!isOpenTo(userId, await this.notes.find(id))) throw new ForbiddenException(NOT_ALLOWED);
+  /** Whoever words a note becomes its author, so nobody is shown saying what they did not write. */
+  async reword(userId: string, role: Role, id: string, text: string): Promise<void> {
+    await this.requireOpenTo(userId, role, id);
     await this.notes.reword(id, userId, text);
   }
 
   async remove(userId: string, role: Role, id: string): Promise<void> {
-    if (role !== 'admin' && !isOpenTo(userId, await this.notes.find(id)))
-      throw new ForbiddenException(NOT_ALLOWED);
+    await this.requireOpenTo(userId, role, id);
     await this.notes.remove(id);
+  }
+
+  /** A mark has no words yet, so it is anyone's to fill in or remove. */
+  private async requireOpenTo(userId: string, role: Role, id: string): Promise<void> {
+    const { text, author } = await this.notes.find(id);
+    if (text && author?.id !== userId && role !== 'admin') throw new ForbiddenException(NOT_ALLOWED);
   }
 }
