@@ -28,16 +28,19 @@ export async function seedTakes({ vera, ben, dani, noor, ferries, orchard, day }
     band: Workspace,
     daysAgo: number,
     order: number,
-    sounds: Float32Array[],
+    file: Promise<File>,
     fields: object,
   ): Promise<Take> {
     const recordedAt = addSeconds(momentAt(day(-daysAgo), '19:10', band.timeZone), order * 900).toISOString();
-    return addTake(by, await recordingOf(sounds), { bandId: band.id, recordedAt, ...fields });
+    return addTake(by, await file, { bandId: band.id, recordedAt, ...fields });
   }
 
-  const evening = Object.values(TUNES)
-    .slice(0, 4)
-    .flatMap((tune, seed) => [pause(14, seed), play(tune, 36 + 7 * (seed % 3), seed)]);
+  const evening = Object.values(TUNES).flatMap((tune, seed) => [
+    pause(24, seed),
+    play(tune, 68 + 9 * (seed % 3), seed),
+  ]);
+  // Long enough for the app to suggest splitting it, as an MP3 that the server need not encode.
+  const eveningFile = recordingOf(evening, 'evening.mp3', '-b:a 64k -compression_level 9');
   const [keeper, slow] = await Promise.all([
     ...SESSIONS.flatMap(([daysAgo, titles]) =>
       titles.map((title, order) =>
@@ -46,13 +49,15 @@ export async function seedTakes({ vera, ben, dani, noor, ferries, orchard, day }
           ferries,
           daysAgo,
           order,
-          [play(TUNES[title], 66 - daysAgo - 7 * order, daysAgo + order)],
+          recordingOf([play(TUNES[title], 66 - daysAgo - 7 * order, daysAgo + order)]),
           { songId: song(title).id },
         ),
       ),
     ),
-    record(ben, ferries, 16, 0, evening, { name: 'The whole evening' }),
-    record(noor, orchard, 4, 0, [play({ bpm: 96, chords: 'Am F C G' }, 30, 1)], { name: 'New idea' }),
+    record(ben, ferries, 16, 0, eveningFile, { name: 'The whole evening' }),
+    record(noor, orchard, 4, 0, recordingOf([play({ bpm: 96, chords: 'Am F C G' }, 30, 1)]), {
+      name: 'New idea',
+    }),
   ]);
 
   await vera.patch(`/takes/${keeper.id}`, { starred: true });
