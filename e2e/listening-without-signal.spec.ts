@@ -96,5 +96,7 @@ test('a kept session shows its size, plays with its notes after a relaunch with 
 
   await button(page, `More for ${SESSION.title}`).click();
   await button(page, /^Remove from this phone/).click();
-  await expect(text(page, "Can't reach server")).toBeVisible();
+  await expect(text(page, /^Kept offline/)).toBeHidden();
+  await button(page, /^Play Harbor Lights/).click();
+  await expect(miniPlayer(page)).toContainText('Waiting for signal…');
 });

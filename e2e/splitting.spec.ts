@@ -1,15 +1,14 @@
 import { addTake } from '../apps/server/test/support/audio';
 import { recordingOf } from '../dev/demo/recordings';
 import { pause, play } from '../dev/demo/synth';
-import { button, expect, sheet, test, text } from './support/test';
+import { button, expect, field, test, text } from './support/test';
 
-test('a long recording opens split into its songs, and is saved with a dragged edge and its note', async ({
+test('a long recording opens split into its songs, and is saved with a new song, a dragged edge and its note', async ({
   open,
   world,
 }) => {
   const vera = await world.person();
   const band = await world.band(vera);
-  const song = await vera.post(`/bands/${band.id}/songs`, { title: 'Paper Maps' });
   const tune = play({ bpm: 120, chords: 'D A Bm G' }, 30, 1);
   const take = await addTake(vera, await recordingOf([pause(15, 1), tune, pause(20, 2), tune]), {
     bandId: band.id,
@@ -20,9 +19,10 @@ test('a long recording opens split into its songs, and is saved with a dragged e
   await expect(text(page, 'Heard 2 songs in this take.')).toBeVisible();
   await button(page, 'Next part').click();
   await button(page, 'Pick this part’s song').click();
-  await sheet(page)
-    .getByRole('radio', { name: /Paper Maps/ })
-    .click();
+  // The new song's first save is lost, so it is still only on the phone when the split is saved.
+  await page.route(`**/bands/${band.id}/songs/*`, (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await field(page, 'Find or add a song').fill('Paper Maps');
+  await button(page, /^Add “Paper Maps”/).click();
 
   await button(page, 'Hear the start').click();
   await button(page, 'Pause').click();
@@ -40,7 +40,7 @@ test('a long recording opens split into its songs, and is saved with a dragged e
   await button(page, 'Save 2 takes').click();
   await expect(text(page, /1 note/)).toBeVisible();
   const [, second] = (await vera.get(`/takes/${take.id}/recording`)).takes;
-  expect([second.songId, Math.round(second.startSec)]).toEqual([song.id, dragged]);
+  expect([second.song.title, Math.round(second.startSec)]).toEqual(['Paper Maps', dragged]);
   expect(await vera.get(`/takes/${second.id}/notes`)).toMatchObject([
     { atSec: expect.closeTo(80 - second.startSec) },
   ]);

@@ -2,6 +2,7 @@ import type { Recording, Split, TimeRange } from '@roomtone/core';
 import { useQuery } from '@tanstack/react-query';
 import { splitsApi } from '@/api/splitsApi';
 import { dropFromQueue, updateQueue } from '@/services/listening/playback';
+import { whenSent } from '@/services/offline/editQueue';
 import { useChange } from './useChange';
 import { takesKey } from './useTakes';
 
@@ -29,6 +30,7 @@ export const useSplittable = (bandId: string, takeId: string) =>
 
 export const useSaveSplit = (bandId: string, takeId: string) =>
   useChange(async (split: Split) => {
+    for (const { songId } of split.parts) if (songId) await whenSent(songId);
     updateQueue(await splitsApi.save(takeId, split));
     for (const id of split.removedIds) dropFromQueue(id);
   }, takesKey(bandId));

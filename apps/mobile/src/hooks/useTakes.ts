@@ -4,6 +4,9 @@ import { takesApi, type TakeFilter } from '@/api/takesApi';
 import { updateKept } from '@/services/listening/keptSessions';
 import { dropFromQueue, updateQueue } from '@/services/listening/playback';
 import { trackName } from '@/services/listening/tracks';
+import { whenSent } from '@/services/offline/editQueue';
+import { nameOf, useKeptAnswers } from '@/services/offline/keptAnswers';
+import { keepAnswer } from '@/services/offline/offlineCache';
 import { showToast } from '@/stores/toastStore';
 import { useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';
@@ -11,17 +14,20 @@ import { usePagedQuery } from './usePagedQuery';
 const WHILE_PROCESSING_MS = 1000;
 
 export const takesKey = (bandId: string) => [bandId, 'takes'];
+const latestKey = (bandId: string) => [...takesKey(bandId), 'latest'];
 
 const pollMs = (takes: Take[]) => takes.some(({ status }) => status === 'processing') && WHILE_PROCESSING_MS;
 const takesOf = (sessions: TakeSession[]) => sessions.flatMap((session) => session.takes);
 
-/** Each page also updates the copies that outlive the list: the player's queue and the kept sessions. */
+/** Each page also updates the copies that outlive the list: the player's queue and what is on the phone. */
 async function fetchSessions(bandId: string, filter: TakeFilter, cursor: string | undefined) {
   const page = await takesApi.sessions(bandId, { ...filter, cursor });
   const [newest = '', oldest = ''] = [page.items[0]?.date, page.items.at(-1)?.date];
   const covers = (date: Day) => (!cursor || date <= newest) && (!page.nextCursor || date >= oldest);
   updateQueue(takesOf(page.items));
-  if (!Object.values(filter).some(Boolean)) updateKept(bandId, page.items, covers);
+  if (Object.values(filter).some(Boolean)) return page;
+  updateKept(bandId, page.items, covers);
+  if (!cursor) keepAnswer(latestKey(bandId), page.items);
   return page;
 }
 
@@ -32,6 +38,12 @@ export const useSessions = (bandId: string, filter: TakeFilter = {}) =>
     pollMs: (sessions) => pollMs(takesOf(sessions)),
   });
 
+/** The list's first page as it was last loaded. Storing every page would make each launch load them all again. */
+export const useStoredSessions = (bandId: string, wanted: boolean) =>
+  useKeptAnswers((kept) =>
+    wanted ? (kept.get(nameOf(latestKey(bandId)))?.data as TakeSession[] | undefined) : undefined,
+  );
+
 export const useWholeSession = (bandId: string, date: Day) =>
   useQuery({
     queryKey: [...takesKey(bandId), 'session', date],
@@ -39,10 +51,10 @@ export const useWholeSession = (bandId: string, date: Day) =>
   });
 
 export const useChangeTake = ({ id, bandId }: Take) =>
-  useChange(
-    async (changes: TakeChanges) => updateQueue([await takesApi.change(id, changes)]),
-    takesKey(bandId),
-  );
+  useChange(async (changes: TakeChanges) => {
+    if (changes.songId) await whenSent(changes.songId);
+    updateQueue([await takesApi.change(id, changes)]);
+  }, takesKey(bandId));
 
 export const useRetryTake = ({ id, bandId }: Take) => useChange(() => takesApi.retry(id), takesKey(bandId));
 

@@ -15,7 +15,7 @@ export function EditNotices({ kind, record }: { kind: RecordKind; record: Record
     <>
       {edit?.refusal ? (
         <Notice
-          message={`${edit.refusal}. Your version is only on this phone.`}
+          message={`${edit.refusal.replace(/\.$/, '')}. Your version is only on this phone.`}
           action={{ label: 'Review', onPress: () => refused.show(edit) }}
         />
       ) : (

@@ -64,7 +64,7 @@ export function SongTakes({ songId }: { songId: string }) {
             .slice(0, shown)
             .map(({ kind, item }) =>
               kind === 'upload' ? (
-                <UploadRow key={item.id} upload={item} />
+                <UploadRow key={`${kind}/${item.id}`} upload={item} />
               ) : (
                 <TakeRow
                   key={item.id}

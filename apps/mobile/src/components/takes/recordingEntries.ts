@@ -29,7 +29,7 @@ export const entriesOf = (sessions: ShownSession[]): RecordingEntry[] =>
     { kind: 'heading', key: session.date, session, first: place === 0, last: false },
     ...contentsOf(session).map((content, row, { length }) => ({
       ...content,
-      key: content.item.id,
+      key: `${content.kind}/${content.item.id}`,
       session,
       first: row === 0,
       last: row === length - 1,

@@ -7,10 +7,21 @@ import type { Edit } from './editFile';
 import { changeEdits, useEditStore } from './editStore';
 import { ownVersions } from './ownVersions';
 import { acceptSaved, titleOf } from './records';
-import { isGone, isVerdict } from './verdicts';
+import { isGone, isServerFault, isVerdict } from './verdicts';
+
+/** An edit that breaks the server this often counts as refused, or it would hold up the queue for good. */
+const MOST_FAULTS = 3;
+const faults = new WeakMap<Edit, number>();
 
 const currentAccount = () => useEditStore.getState().userId;
 const nextEdit = () => useEditStore.getState().edits.find((edit) => !edit.refusal);
+
+function isHopeless(edit: Edit, error: unknown): error is ApiError {
+  if (!isServerFault(error)) return isVerdict(error);
+  const count = (faults.get(edit) ?? 0) + 1;
+  faults.set(edit, count);
+  return count >= MOST_FAULTS;
+}
 
 async function setAside({ draft }: Edit, error: ApiError): Promise<void> {
   // If its author sends a deleted record again, it goes as a new one.
@@ -43,7 +54,7 @@ async function send(sent: Edit): Promise<void> {
     );
     if (overwrote) announceConflict(sent.kind, saved);
   } catch (error) {
-    if (!isVerdict(error)) throw error;
+    if (!isHopeless(sent, error)) throw error;
     if (currentAccount() === author) await setAside(sent, error);
   }
 }
