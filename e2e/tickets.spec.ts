@@ -17,7 +17,7 @@ test('acceptance 11: two pass-fee $10 tickets add the 50¢ platform fee, and pay
   open,
   mailTo,
 }) => {
-  const { owner, venue, musician, gig, actId } = await bookedGig(world);
+  const { owner, venue, musician, gig, actId } = await bookedGig(world, { doorsAt: null });
   await world.sql('UPDATE venues SET capacity = 120 WHERE id = $1', [venue.id]);
   const app = await open(`/gigs/gig/${gig.id}`, { as: owner, in: venue });
   await button(app, /^Create ticket page/).click();
@@ -33,6 +33,7 @@ test('acceptance 11: two pass-fee $10 tickets add the 50¢ platform fee, and pay
   await sendAdvance(musician, actId);
   await button(app, 'Back').click();
   await button(app, /^Create ticket page/).click();
+  await expect(text(app, /^Buyers will see no doors time/)).toBeVisible();
   await field(app, 'Price ($)').fill('0.50');
   await field(app, 'Quantity').fill('150');
   await expect(text(app, 'That is 150 tickets for a room that holds 120.')).toBeVisible();
@@ -104,7 +105,8 @@ test('staff refund one order, work the door, and then cancel the show', async ({
   await expect(text(app, '0 of 4 in')).toBeVisible();
   await button(app, /^Märta Lind.*Guest of The Late Ferries/).click();
   await expect(text(app, '2 of 4 in')).toBeVisible();
-  await button(app, 'Undo').click();
+  await button(app, /^Märta Lind.*2 in/).click();
+  await button(app, 'Undo check-in').click();
   await expect(text(app, '0 of 4 in')).toBeVisible();
   await button(app, /^Eli Brandt/).click();
   await expect(text(app, 'This order was refunded')).toBeVisible();

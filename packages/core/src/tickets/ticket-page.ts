@@ -79,6 +79,7 @@ export type GigTicketing = z.infer<typeof gigTicketsSchema>;
 export const ticketSetupSchema = z.object({
   title: z.string(),
   date: z.string(),
+  doorsAt: z.string().nullable(),
   venueId: idSchema,
   capacity: z.int().nullable(),
   confirmed: z.boolean(),

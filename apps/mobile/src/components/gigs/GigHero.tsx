@@ -1,6 +1,6 @@
 import { dayIn, gigTitleFor, describeGigNight, type Gig } from '@roomtone/core';
 import { View } from 'react-native';
-import { Hero, Text } from '@/components/common';
+import { Hero, Pill, Text } from '@/components/common';
 import { SoldPill } from '@/components/tickets/SoldPill';
 import { useWorkspace } from '@/hooks/useWorkspaces';
 import { GigStatusPill } from './GigStatusPill';
@@ -18,6 +18,7 @@ export function GigHero({ gig }: { gig: Gig }) {
       </Text>
       <View className="mt-1.5 flex-row flex-wrap gap-2">
         <GigStatusPill status={gig.status} />
+        {gig.status === 'confirmed' && !gig.doorsAt && <Pill tone="glass" label="Doors not set" />}
         {gig.venueId !== null && <SoldPill gigId={gig.id} />}
       </View>
     </Hero>

@@ -20,7 +20,8 @@ async function confirmCancelling(gig: Gig): Promise<boolean> {
 const confirmReviving = () =>
   confirm({
     title: 'Bring this gig back?',
-    message: 'Any tickets that were refunded stay refunded, and their buyers are not told.',
+    message:
+      'Any tickets that were refunded stay refunded, and their buyers are not told. Sales stay off until you publish again.',
     action: 'Bring it back',
   });
 

@@ -49,6 +49,7 @@ export class TicketPagesService {
       ...room,
       title: billTitle(gig.bill),
       date: gig.date,
+      doorsAt: gig.doorsAt,
       confirmed: gig.status === 'confirmed',
       advanceSent: gig.bill.some((act) => act.advance),
       payouts: await this.payouts.lastKnown(room.venueId),

@@ -61,6 +61,9 @@ export function TicketPageForm({ gigId, setup, header, onSaved }: TicketPageForm
       }
     >
       <SectionHeading large title={setup.title} caption={formatDay(setup.date, 'long')} />
+      {!setup.doorsAt && (
+        <Notice tone="waiting" message="Buyers will see no doors time. Set one in the gig’s menu." />
+      )}
       {fields.map(({ key, id }, index) => (
         <TierFields
           key={key}

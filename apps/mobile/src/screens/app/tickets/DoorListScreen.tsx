@@ -1,6 +1,7 @@
 import type { DoorEntry } from '@roomtone/core';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { CardSlice, EmptyNote, IconButton, SearchField } from '@/components/common';
 import { BackHeader, ListScreen } from '@/components/layout';
 import { DoorCountHero } from '@/components/tickets/door/DoorCountHero';
@@ -10,7 +11,6 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { printDoorList, useCheckIn, useDoorCount, useDoorList, useUndoCheckIn } from '@/hooks/useDoor';
 import { useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/routes';
-import { showToast } from '@/stores/toastStore';
 
 const { Success, Error: Stop } = Haptics.NotificationFeedbackType;
 
@@ -26,15 +26,13 @@ export function DoorListScreen({
   const undo = useUndoCheckIn(gigId);
   const flag = useSheet<DoorEntry>();
 
+  /** The row shows the outcome. A toast would cover the search field, which the next in line is waiting for. */
   async function admit(entryId: string) {
     const entry = await checkIn(entryId);
     const flagged = entry.refunded || entry.uses > 1;
     void Haptics.notificationAsync(flagged ? Stop : Success);
     if (flagged) flag.show(entry);
-    else
-      showToast(`${entry.name}: admit ${entry.people}`, {
-        action: { label: 'Undo', onPress: () => undo(entryId) },
-      });
+    else AccessibilityInfo.announceForAccessibility(`${entry.name}: admit ${entry.people}`);
   }
 
   return (
