@@ -2,8 +2,9 @@ import { Body, Controller, Get, HttpStatus, Ip, Post, Query, Res } from '@nestjs
 import type { Response } from 'express';
 import { z } from 'zod';
 import { Id, Public } from '../access/rules';
+import { postedFormSchema, type PostedForm } from '../http/posted-form';
 import { WebPage } from '../http/views';
-import { SignupPages, type PostedForm } from './signup-pages';
+import { SignupPages } from './signup-pages';
 
 const CancelKey = () => Query('key', { schema: z.string().max(100).default('') });
 
@@ -23,11 +24,11 @@ export class SignupPagesController {
   @WebPage()
   async submit(
     @Id() id: string,
-    @Body() posted: PostedForm | undefined,
+    @Body({ schema: postedFormSchema }) posted: PostedForm,
     @Ip() network: string,
     @Res() response: Response,
   ) {
-    const outcome = await this.pages.submit(id, posted ?? {}, network);
+    const outcome = await this.pages.submit(id, posted, network);
     if ('slotPath' in outcome) response.redirect(HttpStatus.SEE_OTHER, outcome.slotPath);
     else response.status(outcome.status).send(outcome.page);
   }

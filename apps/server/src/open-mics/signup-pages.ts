@@ -14,6 +14,7 @@ import {
 } from '@roomtone/core';
 import { RateLimits, type RateLimit } from '../common/rate-limits';
 import { problemsByField } from '../http/errors';
+import type { PostedForm } from '../http/posted-form';
 import { render } from '../http/views';
 import { OpenMicsRepository } from './open-mics.repository';
 import { SignupsService } from './signups.service';
@@ -21,8 +22,6 @@ import { SignupsService } from './signups.service';
 /** A full room shares the venue's Wi-Fi, and so one network address. */
 const PER_NETWORK: RateLimit = { counts: 'sign-ups', max: 600, perMinutes: 60 };
 const PER_EMAIL: RateLimit = { counts: 'sign-ups with this e-mail address', max: 10, perMinutes: 60 };
-
-export type PostedForm = Record<string, unknown>;
 
 const wordsFor = (night: OpenMic) => ({
   ...night,
@@ -33,7 +32,7 @@ const wordsFor = (night: OpenMic) => ({
   closes: night.lockedByHost === null && formatMoment(night.lockAt, night.timeZone),
 });
 
-const formPage = (night: OpenMic, typed: PostedForm = {}, errors: Record<string, string> = {}) =>
+const formPage = (night: OpenMic, typed: object = {}, errors: Record<string, string> = {}) =>
   render('open-mics/form', { night: wordsFor(night), typed, errors, limits: SIGNUP_LIMITS });
 
 /** What performers see. No page shows anyone else's name or address. */

@@ -2,6 +2,7 @@ import { Body, Controller, Get, Ip, Post, Query, Res } from '@nestjs/common';
 import { calendarMonthSchema } from '@roomtone/core';
 import type { Response } from 'express';
 import { Id, Public } from '../../access/rules';
+import { postedFormSchema, type PostedForm } from '../../http/posted-form';
 import { WebPage } from '../../http/views';
 import { BookingForm } from './booking-form';
 import { EventCalendar } from './event-calendar';
@@ -28,11 +29,11 @@ export class EmbedsController {
   @Embed()
   async book(
     @Id() venueId: string,
-    @Body() typed: object | undefined,
+    @Body({ schema: postedFormSchema }) typed: PostedForm,
     @Ip() client: string,
     @Res({ passthrough: true }) response: Response,
   ) {
-    const { status, page } = await this.form.submit(venueId, typed ?? {}, client);
+    const { status, page } = await this.form.submit(venueId, typed, client);
     response.status(status);
     return page;
   }

@@ -22,7 +22,7 @@ import { RequestsRepository, type NewRequest } from './requests.repository';
 
 const PER_BAND: RateLimit = { counts: 'requests from this band', max: 100, perMinutes: 60 };
 const PER_ADDRESS: RateLimit = { counts: 'requests from this e-mail address', max: 5, perMinutes: 60 };
-const PER_CLIENT: RateLimit = { counts: 'requests from this network', max: 300, perMinutes: 60 };
+const PER_CLIENT: RateLimit = { counts: 'requests from this network', max: 30, perMinutes: 60 };
 
 export function requireTakingRequests(venue: VenueRow): VenueRow {
   if (!venue.takesRequests)
