@@ -53,3 +53,17 @@ export const houseBandLetter = (night: OpenMic, url: string): Letter => ({
   facts: factsOf(night),
   action: { label: 'See the songs', url },
 });
+
+export const stoodDownLetter = (night: OpenMic): Letter => ({
+  subject: `You’re no longer backing ${night.title}`,
+  heading: 'A change of house band',
+  paragraphs: [`${night.venueName} no longer has ${night.houseBandName} down for ${night.title}.`],
+  facts: factsOf(night),
+});
+
+export const houseBandGoneLetter = (night: OpenMic): Letter => ({
+  subject: `${night.title} has lost its house band`,
+  heading: `${night.houseBandName} left Roomtone`,
+  paragraphs: [`The form for ${night.title} no longer offers a house band. Edit the night to name one.`],
+  facts: factsOf(night),
+});

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { WorkspacesModule } from '../workspaces/workspaces.module';
 import { OpenMicsController } from './open-mics.controller';
 import { OpenMicsRepository } from './open-mics.repository';
 import { OpenMicsService } from './open-mics.service';
@@ -9,7 +10,9 @@ import { SignupsRepository } from './signups.repository';
 import { SignupsService } from './signups.service';
 
 @Module({
+  imports: [WorkspacesModule],
   controllers: [OpenMicsController, SignupsController, SignupPagesController],
   providers: [OpenMicsService, OpenMicsRepository, SignupsService, SignupsRepository, SignupPages],
+  exports: [OpenMicsService],
 })
 export class OpenMicsModule {}

@@ -24,6 +24,9 @@ const OVERRUN_SEC = 4 * 60 * 60;
 
 type Row = Omit<OpenMic, 'state' | 'formUrl'>;
 
+/** The column that names a night's venue or its house band. */
+type Side = 'venue_id' | 'house_band_id';
+
 const ROWS = sql`
   SELECT night.id, venue_id, venues.name AS venue_name, venues.time_zone, title, kind, starts_at,
     slot_count, slot_minutes, lock_at, locked_by_host, house_band_id,
@@ -46,7 +49,7 @@ export class OpenMicsRepository {
     private readonly settings: Settings,
   ) {}
 
-  async list(column: 'venue_id' | 'house_band_id', id: string, { when, cursor, limit }: OpenMicQuery) {
+  async list(column: Side, id: string, { when, cursor, limit }: OpenMicQuery) {
     const after = readCursor(cursor, z.tuple([momentSchema, idSchema]));
     const [beyond, direction] = when === 'coming' ? [sql`>`, sql`ASC`] : [sql`<`, sql`DESC`];
     const rows = await this.db.many<Row>(sql`
@@ -57,6 +60,13 @@ export class OpenMicsRepository {
       LIMIT ${limit + 1}`);
     const nights = rows.map((row) => this.complete(row));
     return toPage(nights, limit, (night) => [night.startsAt, night.id]);
+  }
+
+  async yetToStart(column: Side, id: string): Promise<OpenMic[]> {
+    const rows = await this.db.many<Row>(
+      sql`${ROWS} WHERE ${raw(column)} = ${id} AND starts_at > ${this.clock.now()}`,
+    );
+    return rows.map((row) => this.complete(row));
   }
 
   async get(id: string): Promise<OpenMic> {

@@ -1,4 +1,4 @@
-import { ForbiddenException, Injectable } from '@nestjs/common';
+import { ForbiddenException, Injectable, type OnModuleInit } from '@nestjs/common';
 import {
   countOf,
   NOT_ALLOWED,
@@ -14,13 +14,20 @@ import { Database } from '../database/database';
 import { invalidField } from '../http/errors';
 import type { Letter } from '../mail/letter';
 import { Mail } from '../mail/mail';
-import { calledOffLetter, houseBandLetter, movedLetter } from './open-mic.letters';
+import { BandsService } from '../workspaces/bands.service';
+import {
+  calledOffLetter,
+  houseBandGoneLetter,
+  houseBandLetter,
+  movedLetter,
+  stoodDownLetter,
+} from './open-mic.letters';
 import { OpenMicsRepository } from './open-mics.repository';
 import { SignupsRepository } from './signups.repository';
 import { SignupsService } from './signups.service';
 
 @Injectable()
-export class OpenMicsService {
+export class OpenMicsService implements OnModuleInit {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -28,7 +35,15 @@ export class OpenMicsService {
     private readonly nights: OpenMicsRepository,
     private readonly signups: SignupsRepository,
     private readonly performers: SignupsService,
+    private readonly bands: BandsService,
   ) {}
+
+  onModuleInit() {
+    this.bands.onDisband(async (band) => {
+      for (const night of await this.nights.yetToStart('house_band_id', band.id))
+        await this.mail.notify(night.venueId, houseBandGoneLetter(night));
+    });
+  }
 
   listAt(venueId: string, query: OpenMicQuery) {
     return this.nights.list('venue_id', venueId, query);
@@ -83,7 +98,9 @@ export class OpenMicsService {
       const night = await this.get(id);
       const moved = night.startsAt !== before.startsAt;
       if (moved) await this.performers.tellAll(night, movedLetter);
-      if (moved || night.houseBandId !== before.houseBandId) await this.tellHouseBand(hostId, night);
+      const bandChanged = night.houseBandId !== before.houseBandId;
+      if (bandChanged) await this.tellHouseBand(hostId, before, stoodDownLetter(before));
+      if (moved || bandChanged) await this.tellHouseBand(hostId, night);
       return night;
     });
   }
@@ -103,6 +120,11 @@ export class OpenMicsService {
       }
       await this.nights.remove(id);
     });
+  }
+
+  /** For a venue that is about to be deleted. */
+  async callOffComing(hostId: string, venueId: string): Promise<void> {
+    for (const { id } of await this.nights.yetToStart('venue_id', venueId)) await this.remove(hostId, id);
   }
 
   private async requireKnownBand(hostId: string, venueId: string, { houseBandId }: OpenMicInput) {

@@ -1,7 +1,7 @@
 import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
 import { dateRulesInputSchema, venueSchema, type DateRules } from '@roomtone/core';
 import { VENUE } from '../access/resources';
-import { Id, Member } from '../access/rules';
+import { Id, Me, Member, type Caller } from '../access/rules';
 import { Returns, ReturnsNothing } from '../http/openapi';
 import { VenuesService } from './venues.service';
 
@@ -26,7 +26,7 @@ export class VenuesController {
   @Delete()
   @Member(VENUE, 'owner')
   @ReturnsNothing()
-  remove(@Id() id: string) {
-    return this.venues.remove(id);
+  remove(@Id() id: string, @Me() me: Caller) {
+    return this.venues.remove(id, me.id);
   }
 }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { GigsModule } from '../gigs/gigs.module';
 import { MediaModule } from '../media/media.module';
+import { OpenMicsModule } from '../open-mics/open-mics.module';
 import { TicketsModule } from '../tickets/tickets.module';
 import { CalendarController } from './calendar/calendar.controller';
 import { CalendarRepository } from './calendar/calendar.repository';
@@ -28,7 +29,7 @@ import { VenuesRepository } from './venues.repository';
 import { VenuesService } from './venues.service';
 
 @Module({
-  imports: [GigsModule, MediaModule, TicketsModule],
+  imports: [GigsModule, MediaModule, OpenMicsModule, TicketsModule],
   controllers: [
     CalendarController,
     ClaimsController,

@@ -145,3 +145,19 @@ test('a venue knows the bands of its bills', async () => {
   const { owner, venue, band } = await bookedGig(server);
   expect(await owner.get(`/venues/${venue.id}/house-bands`)).toEqual([{ id: band.id, name: band.name }]);
 });
+
+test('a replaced house band is told, and so is the venue of a deleted one', async () => {
+  const { host, input, path } = await plannedNight(server);
+  const [first, second] = [await server.band(host), await server.band(host, { name: 'Night Orchard' })];
+  const vera = await server.join(await server.person(), first);
+  for (const { id } of [first, second]) await host.put(path, { ...input, houseBandId: id });
+  await server.mailer.latest(vera.user.email, /no longer backing/);
+  await host.send('DELETE', `/bands/${second.id}`, { name: second.name });
+  expect((await server.mailer.latest(host.user.email, /lost its house band/)).text).toContain(second.name);
+});
+
+test('public forms refuse fields that are not text', async () => {
+  const { night, venue } = await plannedNight(server);
+  for (const path of [`/open-mic/${night.id}`, `/embed/${venue.id}/booking`])
+    await expect(server.visitor.post(path, { email: { toString: 1 } })).rejects.toThrow('email: Send text');
+});

@@ -1,4 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { signUp } from '../open-mics/support';
 import { useServer } from '../support/test-server';
 import { setScene } from './scene';
 
@@ -75,6 +76,31 @@ test('a night that was just booked takes a second act only when the reviewer say
     { name: requests[1 - late].actName },
     { name: requests[late].actName },
   ]);
+});
+
+test('an act on hold does not join a confirmed bill', async () => {
+  const { staff, venue, ask, night, inbox } = await setScene(server);
+  await staff.post(`/venues/${venue.id}/gigs`, { date: FRI });
+  const holding = { dates: [THU, FRI], joinBillOn: [FRI], as: 'hold' };
+  const { body } = await answer(staff, await ask([THU, FRI]), 'approve', holding);
+  expect(body.message).toMatch('The gig on Feb 19 is confirmed');
+  expect([(await night(THU)).show, (await night(FRI)).show.bill]).toEqual([null, []]);
+  expect(await inbox('only=pending')).toHaveLength(1);
+});
+
+test('deleting a venue tells the acts and performers who wait on it', async () => {
+  const { owner, admin, venue, ask } = await setScene(server);
+  await ask([FRI]);
+  const guest = { name: 'Moth Choir', email: 'moth@example.com', dates: SAT };
+  await server.visitor.post(`/embed/${venue.id}/booking`, new URLSearchParams(guest));
+  const startsAt = `${THU}T23:00:00Z`;
+  const plan = { title: 'Open Stage', startsAt, lockAt: startsAt, slotCount: 5, slotMinutes: 10 };
+  await signUp(server, await owner.post(`/venues/${venue.id}/open-mics`, plan), 'Flo');
+
+  await owner.delete(`/venues/${venue.id}`);
+  for (const address of [admin.user.email, guest.email])
+    expect((await server.mailer.latest(address, /left Roomtone/)).text).toContain('Your request is closed');
+  await server.mailer.latest('flo@example.com', /called off/);
 });
 
 test('the weekly target warns and does not block', async () => {

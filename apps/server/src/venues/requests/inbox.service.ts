@@ -21,7 +21,7 @@ import type { Letter } from '../../mail/letter';
 import { Mail } from '../../mail/mail';
 import { CalendarRepository, spanOf } from '../calendar/calendar.repository';
 import { VenuesRepository } from '../venues.repository';
-import { approvedLetter, declinedLetter, type BookedNight } from './request.letters';
+import { approvedLetter, declinedLetter, venueGoneLetter, type BookedNight } from './request.letters';
 import { RequestsRepository, type RequestRow } from './requests.repository';
 
 function requireApprovable(days: Day[], request: RequestRow, today: Day): void {
@@ -83,6 +83,15 @@ export class InboxService {
     });
   }
 
+  /** For a venue that is about to be deleted, with its inbox. */
+  async tellWaitingActs(venueId: string): Promise<void> {
+    for (const request of await this.requests.pendingAt(venueId)) {
+      const letter = venueGoneLetter(request);
+      if (request.actEmail) await this.mail.queue(request.actEmail, letter);
+      if (request.bandId) await this.mail.notify(request.bandId, letter);
+    }
+  }
+
   /** An act never joins a bill unasked: a colleague may have booked that night since the reviewer looked. */
   private async book(request: InboxRequest, day: Day, { as: status, joinBillOn }: RequestApproval) {
     const { bandId, actName, actEmail, venueId } = request;
@@ -90,6 +99,11 @@ export class InboxService {
     if (show && !joinBillOn.includes(day))
       throw new ConflictException(
         `${formatDay(day, 'brief')} has a gig already. Add ${actName} to its bill, or leave that date out.`,
+      );
+    // An act takes the status of the gig that it joins, and a confirmed bill is public.
+    if (show && status === 'hold' && show.status !== 'hold')
+      throw new ConflictException(
+        `The gig on ${formatDay(day, 'brief')} is confirmed, so nobody can join it on hold. Confirm that date, or leave it out.`,
       );
     const night: BookedNight = show ?? {
       id: await this.gigs.create(venueId, { date: day, status }),

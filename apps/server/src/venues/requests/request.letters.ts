@@ -41,3 +41,10 @@ export const declinedLetter = (request: RequestRow): Letter => ({
   facts: [listDates(request)],
   quote: request.note,
 });
+
+export const venueGoneLetter = (request: RequestRow): Letter => ({
+  subject: `${request.venueName} left Roomtone`,
+  heading: 'Your request is closed',
+  paragraphs: [`${request.venueName} left Roomtone before answering ${request.actName}. Ask them directly.`],
+  facts: [listDates(request)],
+});

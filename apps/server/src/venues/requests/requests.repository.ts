@@ -70,6 +70,10 @@ export class RequestsRepository {
     return this.list(sql`venue_id = ${venueId}`, query);
   }
 
+  pendingAt(venueId: string) {
+    return this.db.many<RequestRow>(sql`${REQUESTS} WHERE venue_id = ${venueId} AND status = 'pending'`);
+  }
+
   /** What the same act has asked of the same venue and is still waiting on. */
   pendingLike({ venueId, band, guest }: NewRequest) {
     return this.db.many<RequestRow>(sql`

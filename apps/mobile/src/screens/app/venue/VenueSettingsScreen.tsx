@@ -20,7 +20,7 @@ export function VenueSettingsScreen({ navigation }: ScreenProps<'VenueSettings'>
     const sure = await confirm({
       title: `Delete ${name}?`,
       message:
-        'Its calendar, requests, open mics and listing are deleted for all staff. Coming gigs are cancelled and their bands are told. This cannot be undone.',
+        'Its calendar, requests, open mics and listing are deleted for all staff. Coming gigs are cancelled, and acts and performers are told. This cannot be undone.',
       action: 'Delete venue',
       destructive: true,
     });
