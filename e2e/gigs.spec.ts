@@ -193,3 +193,16 @@ test('an opened gig reads without signal, until the band is taken off its bill',
   await phone.reload();
   await expect(text(phone, 'Not allowed')).toBeVisible();
 });
+
+test('the Venue tab shows the venue’s side of a gig to a booker who is also on its bill', async ({
+  open,
+  world,
+}) => {
+  const { venue, musician, band, gig } = await advancedGig(world);
+  await world.join(musician, venue);
+  const phone = await open(`/venue/gig/${gig.id}`, { as: musician, in: band });
+  await expect(text(phone, 'Printable advance')).toBeVisible();
+  await tab(phone, 'Gigs').click();
+  await button(phone, /^The Lantern Room.*Confirmed/).click();
+  await expect(button(phone, 'Edit run of show')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import type {
   Act,
   ActChanges,
@@ -15,10 +16,18 @@ import { isVerdict } from '@/services/offline/verdicts';
 import { queryClient, refresh } from '@/services/queryClient';
 import { useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';
-import { useWorkspace, useWorkspaces } from './useWorkspaces';
+import { useCurrentWorkspaces, useWorkspace, useWorkspaces } from './useWorkspaces';
 
 /** A gig has several sides, so it is kept under the workspace through which it was opened. */
 export const useGigKey = (gigId: string) => [useWorkspace().id, 'gig', gigId];
+
+/** Whose side of a gig to show: the venue's in the Venue tab, and elsewhere that of the workspace picked last. */
+export function useGigSide(): Workspace {
+  const workspace = useWorkspace();
+  const { venue } = useCurrentWorkspaces();
+  const inVenueTab = useNavigationState(({ routeNames }) => routeNames.includes('Venue'));
+  return inVenueTab && venue ? venue : workspace;
+}
 
 const keysShowingGigs = ({ id, kind }: Workspace) =>
   kind === 'venue' ? [[id]] : ['gig', 'gigs', 'plays', 'tickets'].map((name) => [id, name]);

@@ -2,11 +2,11 @@ import { dayIn, gigTitleFor, describeGigNight, type Gig } from '@roomtone/core';
 import { View } from 'react-native';
 import { Hero, Pill, Text } from '@/components/common';
 import { SoldPill } from '@/components/tickets/SoldPill';
-import { useWorkspace } from '@/hooks/useWorkspaces';
+import { useGigSide } from '@/hooks/useGigs';
 import { GigStatusPill } from './GigStatusPill';
 
 export function GigHero({ gig }: { gig: Gig }) {
-  const workspace = useWorkspace();
+  const workspace = useGigSide();
   const thisYear = dayIn(new Date(), gig.timeZone).slice(0, 4);
   return (
     <Hero className="gap-1">

@@ -1,12 +1,12 @@
 import type { Gig } from '@roomtone/core';
 import { GigTickets } from '@/components/tickets/GigTickets';
-import { useWorkspace } from '@/hooks/useWorkspaces';
+import { useGigSide } from '@/hooks/useGigs';
 import { ActAdvance } from './ActAdvance';
 import { AdvanceRoster } from './AdvanceRoster';
 
 /** A band works on its own advance here, and a venue follows those of all its acts. */
 export function AdvanceSection({ gig }: { gig: Gig }) {
-  const workspace = useWorkspace();
+  const workspace = useGigSide();
   const act = gig.bill.find(({ bandId }) => bandId === workspace.id);
   return (
     <>

@@ -3,9 +3,8 @@ import { formatLength, joinDetails, type Act, type Gig } from '@roomtone/core';
 import { View } from 'react-native';
 import { Button, EmptyNote, SectionHeading, Sheet } from '@/components/common';
 import { SortableList } from '@/components/common/SortableList';
-import { useBillChanges } from '@/hooks/useGigs';
+import { useBillChanges, useGigSide } from '@/hooks/useGigs';
 import { useSheet } from '@/hooks/useSheet';
-import { useWorkspace } from '@/hooks/useWorkspaces';
 import { showError } from '@/stores/toastStore';
 import { ActCard } from './ActCard';
 import { ActForm } from './ActForm';
@@ -13,7 +12,7 @@ import { GigSetLists } from './GigSetLists';
 
 export function BillSection({ gig }: { gig: Gig }) {
   const navigation = useNavigation();
-  const workspace = useWorkspace();
+  const workspace = useGigSide();
   const { reorder } = useBillChanges(gig.id);
   const sheet = useSheet<Act | undefined>();
   const { bill, isHost } = gig;

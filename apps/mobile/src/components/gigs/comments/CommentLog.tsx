@@ -2,14 +2,14 @@ import { newGigCommentSchema, type Gig } from '@roomtone/core';
 import { useEffect } from 'react';
 import { Button, FormField, Notice } from '@/components/common';
 import { useAddGigComment } from '@/hooks/useGigComments';
+import { useGigSide } from '@/hooks/useGigs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useWorkspace } from '@/hooks/useWorkspaces';
 import { CommentList } from './CommentList';
 
 /** It stays mounted while `hidden`, so that a half-written comment survives a look at the bill. */
 export function CommentLog({ gig, hidden }: { gig: Gig; hidden: boolean }) {
-  const { id } = useWorkspace();
+  const { id } = useGigSide();
   const add = useAddGigComment(gig.id);
   const workspaceId = id === gig.venueId || gig.bill.some((act) => act.bandId === id) ? id : undefined;
   const { reset, formState, ...form } = useSchemaForm(newGigCommentSchema, { text: '' }, ({ text }) =>
