@@ -11,6 +11,7 @@ import { column } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { SectionHeading } from './SectionHeading';
 import { SheetFoot, SheetFooterHost } from './SheetFooter';
+import { useFocusedFieldInView } from './useFocusedFieldInView';
 
 export const SLIDE_MS = 220;
 const SLIDE = { duration: SLIDE_MS };
@@ -38,6 +39,7 @@ const Grip = () => <View className="my-2.5 h-1 w-10 self-center rounded-full bg-
 
 export function SheetPanel({ open, onClose, title, caption, children }: SheetProps) {
   const sheet = useRef<BottomSheet>(null);
+  const { scrollerRef, contentRef } = useFocusedFieldInView();
   const [unsaved, setUnsaved] = useState(false);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -79,8 +81,13 @@ export function SheetPanel({ open, onClose, title, caption, children }: SheetPro
           backgroundComponent={null}
           style={{ backgroundColor: useColors().card, borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-gutter" style={[column, { paddingBottom: foot.footroom }]}>
+          <BottomSheetScrollView ref={scrollerRef} keyboardShouldPersistTaps="handled">
+            <View
+              ref={contentRef}
+              collapsable={false}
+              className="gap-4 px-gutter"
+              style={[column, { paddingBottom: foot.footroom }]}
+            >
               <SectionHeading title={title} caption={caption}>
                 <IconButton
                   icon="close"

@@ -29,7 +29,7 @@ function Caption({ track }: { track: Track }) {
 
 function Bar({ width, played }: { width: number; played: number }) {
   return (
-    <View className="h-1 justify-center rounded-full bg-glass">
+    <View className="mb-3 h-1 justify-center rounded-full bg-glass">
       <View className="h-1 rounded-full bg-white" style={{ width: played * width }} />
       <View className="absolute h-3 w-3 rounded-full bg-white" style={{ left: played * (width - 12) }} />
     </View>
@@ -52,7 +52,7 @@ export function MiniPlayer() {
       className="rounded-card bg-brandTo px-3 pt-2"
       style={shadows.floating}
     >
-      <View className="-mb-1 -mr-2 flex-row items-center">
+      <View className="-mr-2 flex-row items-center">
         <Touchable
           aria-label={`Open player, ${trackName(track)}`}
           onPress={() => navigation.navigate('Player')}
@@ -86,9 +86,12 @@ export function MiniPlayer() {
           />
         )}
       </View>
-      <Scrubber track={track} height={26}>
-        {(width, played) => <Bar width={width} played={played} />}
-      </Scrubber>
+      {/* To be as tall as a thumb, it reaches into the gap above the tab bar. */}
+      <View className="-mb-2">
+        <Scrubber track={track} height={44}>
+          {(width, played) => <Bar width={width} played={played} />}
+        </Scrubber>
+      </View>
     </View>
   );
 }
