@@ -18,10 +18,12 @@ export function transposeKey(key: string, steps: number): string {
   return toPitch(steps) === 0 ? key : spell(pitchOf(key) + steps, isMinorKey(key) ? MINOR_KEYS : MAJOR_KEYS);
 }
 
-/** Sharps for sharp keys, flats for flat keys. */
+/** Sharps for sharp keys, flats for flat keys. A minor key's leading note is a raised one: C# in D minor. */
 export function spellingOfKey(key: string): Spelling {
   if (key === 'C' || key === 'Am') return NO_SIGNATURE;
-  return /^(.b|F$|[CDFG]m)/.test(key) ? FLATS : SHARPS;
+  if (!/^(.b|F$|[CDFG]m)/.test(key)) return SHARPS;
+  const leadingNote = isMinorKey(key) ? toPitch(pitchOf(key) - 1) : undefined;
+  return FLATS.map((flat, pitch) => (pitch === leadingNote ? spell(pitch, SHARPS) : flat));
 }
 
 /** The chords most played in a key, the tonic first. */

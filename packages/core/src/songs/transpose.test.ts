@@ -14,6 +14,8 @@ test.each([
   ['[G]Hello [D/F#]there', 'G', 2, '[A]Hello [E/G#]there'],
   ['[G]Hello [D/F#]there [C]', 'G', 1, '[Ab]Hello [Eb/G]there [Db]'],
   ['[Am] [F] [C/G] [Dm/F]', 'Am', -2, '[Gm] [Eb] [Bb/F] [Cm/Eb]'],
+  ['[Am] [E/G#] [F]', 'Am', 5, '[Dm] [A/C#] [Bb]'],
+  ['[Am] [G#dim] [F]', 'Am', -2, '[Gm] [F#dim] [Eb]'],
   ['[C6/9] [Em(add9)] [Eb+] [F#m7b5]', 'C', 2, '[D6/9] [F#m(add9)] [F+] [G#m7b5]'],
   ['[(D)] [D*] [C#/E#] [G(Hold)] [B♭7♯9]', 'D', 2, '[(E)] [E*] [D#/G] [A(Hold)] [C7♯9]'],
   ['[C#/E#] [Cb]', 'F#', 0, '[C#/E#] [Cb]'],
