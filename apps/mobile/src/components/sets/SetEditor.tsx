@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { addToSet, type SetList } from '@roomtone/core';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { Button, EmptyNote, IconButton, SectionHeading } from '@/components/common';
@@ -21,7 +22,7 @@ export function SetEditor({ set }: { set: SetList }) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const footroom = useFootroom();
   const adding = useSheet();
-  const song = useSheet<string>();
+  const [songId, setSongId] = useState<string>();
 
   return (
     <Animated.ScrollView
@@ -47,7 +48,7 @@ export function SetEditor({ set }: { set: SetList }) {
                 onPress={() => navigation.navigate('Perform', { setId: set.id })}
               />
             </SectionHeading>
-            <SetOrder set={set} scrollRef={scrollRef} footroom={footroom} onOpenSong={song.show} />
+            <SetOrder set={set} scrollRef={scrollRef} footroom={footroom} onOpenSong={setSongId} />
           </>
         ) : (
           <EmptyNote
@@ -64,7 +65,12 @@ export function SetEditor({ set }: { set: SetList }) {
         excludeIds={set.items.map((item) => item.songId)}
         onPickSeveral={(songs) => arrangeSet(set, addToSet(set.items, songs))}
       />
-      <SetItemSheet {...song.props} set={set} songId={song.subject} />
+      <SetItemSheet
+        open={songId !== undefined}
+        onClose={() => setSongId(undefined)}
+        set={set}
+        songId={songId}
+      />
     </Animated.ScrollView>
   );
 }

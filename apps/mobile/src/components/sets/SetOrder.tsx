@@ -6,7 +6,7 @@ import {
   type SetList,
   type SetRow,
 } from '@roomtone/core';
-import { useMemo, type ComponentProps } from 'react';
+import { memo, useMemo, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { SortableList } from '@/components/common/SortableList';
 import { arrangeSet } from '@/services/sets/setEdits';
@@ -23,7 +23,7 @@ const keyOf = (row: SetRow) => (row === MAYBE_LINE ? row : row.songId);
 const nameOf = (row: SetRow) => (row === MAYBE_LINE ? 'the Maybe heading' : row.title);
 
 /** Main and Maybe as one list with a heading between them, so that a song is dragged from one into the other. */
-export function SetOrder({ set, onOpenSong, ...scrolling }: SetOrderProps) {
+export const SetOrder = memo(function SetOrder({ set, onOpenSong, ...scrolling }: SetOrderProps) {
   const rows = useMemo(() => rowsOfSet(set.items), [set.items]);
   const { mainCount, maybeCount } = totalsOfSet(set.items);
   return (
@@ -51,4 +51,4 @@ export function SetOrder({ set, onOpenSong, ...scrolling }: SetOrderProps) {
       <MaybeFoot empty={maybeCount === 0} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { layOutChartLine, type ChartMark } from '@roomtone/core';
+import { layOutChartLine, type ChartMark, type ChartPiece } from '@roomtone/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common';
@@ -11,6 +11,7 @@ const HANG = 14;
 // Plain styles, not classes: a long chart has thousands of these views.
 const styles = StyleSheet.create({
   run: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  lyrics: { maxWidth: '100%' },
   piece: { maxWidth: '100%', alignItems: 'flex-start' },
 });
 
@@ -24,7 +25,7 @@ const withHardSpaces = (text: string) =>
   text.replace(/ +$/, (spaces) => '\u00a0'.repeat(spaces.length)) || '\u00a0';
 
 const Lyrics = memo(function Lyrics({ text, fontSize }: { text: string; fontSize: number }) {
-  return <Text style={sized(fontSize, 1.4)}>{text}</Text>;
+  return <Text style={[styles.lyrics, sized(fontSize, 1.4)]}>{text}</Text>;
 });
 
 function Mark({ mark, fontSize }: { mark: ChartMark; fontSize: number }) {
@@ -72,18 +73,29 @@ export const ChartLineView = memo(function ChartLineView({
       <View style={{ height: fontSize }} />
     );
   }
+
+  const drawPiece = ({ mark, text }: ChartPiece, at: number) => {
+    const lyrics = line.hasLyrics && <Lyrics key={at} text={withHardSpaces(text)} fontSize={fontSize} />;
+    return mark ? (
+      <View key={at} style={styles.piece}>
+        <Mark mark={mark} fontSize={fontSize} />
+        {lyrics}
+      </View>
+    ) : (
+      lyrics
+    );
+  };
   return (
     <View style={[styles.run, { paddingLeft: HANG, columnGap: line.hasLyrics ? 0 : fontSize / 2 }]}>
-      {line.words.map((word, wordAt) => (
-        <View key={wordAt} style={wordAt ? styles.run : [styles.run, { marginLeft: -HANG }]}>
-          {word.map(({ mark, text }, pieceAt) => (
-            <View key={pieceAt} style={styles.piece}>
-              {mark && <Mark mark={mark} fontSize={fontSize} />}
-              {line.hasLyrics && <Lyrics text={withHardSpaces(text)} fontSize={fontSize} />}
-            </View>
-          ))}
-        </View>
-      ))}
+      {line.words.map((word, at) =>
+        at > 0 && word[0] && word.length === 1 ? (
+          drawPiece(word[0], at)
+        ) : (
+          <View key={at} style={at ? styles.run : [styles.run, { marginLeft: -HANG }]}>
+            {word.map(drawPiece)}
+          </View>
+        ),
+      )}
     </View>
   );
 });
