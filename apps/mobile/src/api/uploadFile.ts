@@ -11,7 +11,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Posts a file from disk, which axios would first load into memory. It fails as any other call does. */
+/** Posts a file from disk, which axios would first load into memory. It fails like every other call. */
 export async function uploadFile<Answer>(
   path: string,
   upload: Omit<Upload, 'url' | 'headers'>,

@@ -21,7 +21,10 @@ export class AdminCommands {
 
   async run([name, ...args]: string[]): Promise<string> {
     const command = this.commands.find((each) => each.name === name);
-    const help = ['Commands:', ...this.commands.map((each) => `  ${each.name} ${each.usage}`)].join('\n');
+    const help = [
+      'Commands:',
+      ...this.commands.map((each) => `  ${each.name} ${each.usage}`.replace(' :', ':')),
+    ].join('\n');
     if (!name) return help;
     if (!command) throw new SetupError(`There is no command "${name}".\n${help}`);
     try {

@@ -14,5 +14,7 @@ export interface Email {
 }
 
 export abstract class Mailer {
+  /** The bare address that its mail comes from. */
+  abstract readonly address: string;
   abstract deliver(email: Email): Promise<void>;
 }

@@ -3,6 +3,14 @@ import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { CalendarAttachment } from '../mail/mailer';
 import type { StoredRehearsal } from './rehearsals.repository';
 
+interface Delivery {
+  /** Mail programs distrust an invitation whose organizer is not its sender. */
+  sender: string;
+  attendees: RosterMember[];
+  url: string;
+  now: Date;
+}
+
 /**
  * Calendars replace an event when a file has its id, its organizer and a higher sequence, and names the reader
  * as an attendee. Times go out in UTC, which no reader can mistake.
@@ -10,7 +18,7 @@ import type { StoredRehearsal } from './rehearsals.repository';
 export function calendarFile(
   band: Workspace,
   rehearsal: StoredRehearsal,
-  { attendees, url, now }: { attendees: RosterMember[]; url: string; now: Date },
+  { sender, attendees, url, now }: Delivery,
 ): CalendarAttachment {
   const method = rehearsal.cancelledAt ? 'CANCEL' : 'REQUEST';
   const calendar = ical({ method: ICalCalendarMethod[method], prodId: '//Roomtone//Rehearsals//EN' });
@@ -24,7 +32,7 @@ export function calendarFile(
     summary: `${band.name}: ${rehearsal.title}`,
     location: rehearsal.place || null,
     url,
-    organizer: { name: 'Roomtone', email: `no-reply@${new URL(url).hostname}` },
+    organizer: { name: 'Roomtone', email: sender },
     attendees: attendees.map(({ email }) => ({ email, rsvp: false })),
   });
   return { method, content: calendar.toString() };

@@ -9,6 +9,7 @@ import {
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { Mail } from '../mail/mail';
+import { Mailer } from '../mail/mailer';
 import { MembersRepository } from '../members/members.repository';
 import { calendarFile } from './calendar-file';
 import { rehearsalLetter } from './rehearsal.letter';
@@ -21,6 +22,7 @@ export class RehearsalsService {
     private readonly members: MembersRepository,
     private readonly db: Database,
     private readonly mail: Mail,
+    private readonly mailer: Mailer,
     private readonly clock: Clock,
   ) {}
 
@@ -70,7 +72,12 @@ export class RehearsalsService {
     const attendees = await this.members.of(band.id);
     await this.mail.notify(band.id, {
       ...rehearsalLetter(band, rehearsal, before, url),
-      calendar: calendarFile(band, rehearsal, { attendees, url, now: this.clock.now() }),
+      calendar: calendarFile(band, rehearsal, {
+        sender: this.mailer.address,
+        attendees,
+        url,
+        now: this.clock.now(),
+      }),
     });
   }
 }

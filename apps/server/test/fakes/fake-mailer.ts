@@ -3,6 +3,7 @@ import { eventually } from '../support/eventually';
 
 /** Keeps e-mails in memory instead of sending them. */
 export class FakeMailer implements Mailer {
+  readonly address = 'hello@roomtone.example';
   readonly sent: Email[] = [];
   /** While true, delivery fails as in an SMTP outage. */
   down = false;

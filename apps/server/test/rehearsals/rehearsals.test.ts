@@ -43,6 +43,7 @@ test('adding, moving and cancelling update one calendar event, and repeats send 
     `Rehearsal moved METHOD:REQUEST UID:${id} SEQUENCE:1 STATUS:CONFIRMED`,
   ]);
   const moved = await server.mailer.latest(manager.user.email, /moved/);
+  expect(moved.calendar.content).toMatch(/^ORGANIZER.*mailto:hello@roomtone.example/m);
   expect(moved.html).toContain('&lt;b&gt;Bob’s');
   expect(moved.calendar.content).toContain('LOCATION:<b>Bob’s</b>\\; back\\, STATUS:TENTATIVE');
 });
