@@ -25,12 +25,12 @@ function Transposer({
         aria-label={`${formatKey(key)}, ${readout}`}
         aria-live="polite"
         onPress={onCapo}
-        className="min-h-11 w-[52px] items-center justify-center"
+        className="min-h-11 min-w-[52px] items-center justify-center"
       >
         <Text variant="subheading" maxFontSizeMultiplier={1.1}>
           {key}
         </Text>
-        <Text variant="tiny" color="muted" maxFontSizeMultiplier={1.1}>
+        <Text variant="tiny" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
           {readout}
         </Text>
       </Touchable>
