@@ -1,6 +1,7 @@
 import { answers } from './support/server';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NEVER_SAVED } from '@roomtone/core';
+import { AxiosError } from 'axios';
 import { disk, resetDisk } from 'expo-file-system';
 import { provideDevice } from '@/device/device';
 import { phoneDevice } from '@/device/phone';
@@ -118,4 +119,27 @@ test('an edit made while the last one is on its way builds on it', async () => {
     'two on v1',
     'three on v2',
   ]);
+});
+
+test('an edit that keeps breaking the server is kept for its author, and the next one goes', async () => {
+  await saveEdit('song', draft('cursed'));
+  await saveEdit('song', draft('van'));
+  await trySending();
+  const received = acceptSaves(['songs/van']);
+  async function failThriceWith(status) {
+    answers.set('PUT /bands/band/songs/cursed', (config) => {
+      throw new AxiosError('Failed', 'ERR_BAD_RESPONSE', config, null, {
+        status,
+        config,
+        data: { message: 'Oh' },
+      });
+    });
+    for (let tries = 0; tries < 3; tries++) await trySending();
+  }
+
+  await failThriceWith(503);
+  expect(received).toEqual([]);
+  await failThriceWith(500);
+  expect(received).toMatchObject([{ id: 'van' }]);
+  expect(editQueue.unsent()).toBe('1 song or set list edit');
 });

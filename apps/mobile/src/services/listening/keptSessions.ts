@@ -1,4 +1,4 @@
-import type { Day, TakeSession } from '@roomtone/core';
+import type { Day, Take, TakeSession } from '@roomtone/core';
 import { takesApi } from '@/api/takesApi';
 import { device } from '@/device/device';
 import { keptFileName, keptKey, useKeptStore, type KeptSession } from '@/stores/keptStore';
@@ -38,10 +38,7 @@ async function fill(key: string): Promise<void> {
   try {
     for (let take = nextMissing(); take && !controller.signal.aborted; take = nextMissing()) {
       const name = keptFileName(take);
-      await Promise.all([
-        fetchFile(`/takes/${take.id}/mp3`, name, controller.signal),
-        queryClient.prefetchQuery(notesQuery(take)),
-      ]);
+      await fetchFile(`/takes/${take.id}/mp3`, name, controller.signal);
       const session = keptAt(key);
       await (session ? store({ ...session, files: [...session.files, name] }) : removeFiles([name]));
     }
@@ -52,9 +49,16 @@ async function fill(key: string): Promise<void> {
   }
 }
 
+async function keepNotes(take: Take): Promise<void> {
+  const query = notesQuery(take);
+  if (take.noteCount || queryClient.getQueryData(query.queryKey)?.length)
+    await queryClient.prefetchQuery(query);
+}
+
 async function keep(bandId: string, session: TakeSession): Promise<void> {
   const key = keptKey(bandId, session.date);
   await store({ ...session, bandId, takes: session.takes.filter(isReady), files: keptAt(key)?.files ?? [] });
+  await Promise.all(session.takes.map(keepNotes));
   void fill(key);
 }
 

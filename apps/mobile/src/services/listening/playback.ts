@@ -9,6 +9,7 @@ import {
   type LocalTrack,
   type Track,
 } from '@/stores/playerStore';
+import type { Spot } from './deck';
 import { currentSpot, load, setPhase, showSpot, unload, workingDeck } from './engine';
 import { isReady } from './tracks';
 
@@ -93,35 +94,44 @@ export function previous(): void {
 
 export const setRate = (rate: number) => usePlayerStore.setState({ rate });
 
+/** Moves to a queue whose sound differs, playing or paused as before. */
+function requeue(spot: Spot, queue: Track[]): void {
+  if (!queue[spot.index]) return closePlayer();
+  if (usePlayerStore.getState().phase !== 'paused') return load(spot, queue);
+  unload();
+  showSpot(spot, queue);
+}
+
 export function dropFromQueue(id: string): void {
-  const { queue, index, phase } = usePlayerStore.getState();
+  const { queue, index } = usePlayerStore.getState();
   const place = queue.findIndex((track) => track.id === id);
   if (place < 0) return;
   const rest = queue.filter((track) => track.id !== id);
   const spot = { index: place < index ? index - 1 : index, atSec: place === index ? 0 : currentSpot().atSec };
-  if (!rest[spot.index]) return closePlayer();
-  if (phase !== 'paused') return load(spot, rest);
-  unload();
-  showSpot(spot, rest);
+  requeue(spot, rest);
 }
 
-const soundsTheSame = (track: Track, take: Take) =>
-  isTake(track)
-    ? track.audioVersion === take.audioVersion
-    : take.durationSec !== null && Math.abs(take.durationSec - usePositionStore.getState().durationSec) < 2;
+/** A file on the phone gives way only to a take of all of it. */
+const canReplace = (track: Track, { durationSec }: Take) =>
+  durationSec !== null &&
+  (isTake(track) || Math.abs(durationSec - usePositionStore.getState().durationSec) < 2);
 
-/** Brings the queue up to date with what the server just said. A local file becomes its take; a recut take leaves. */
+const startOf = (track: Track | undefined) => (track && isTake(track) ? track.startSec : 0);
+
+/** Brings the queue up to date with what the server just said. A recut take goes on from the same moment, if it has it. */
 export function updateQueue(takes: Take[]): void {
-  const fresh = new Map(takes.map((take) => [take.id, take]));
-  const { queue } = usePlayerStore.getState();
-  const recut: Track[] = [];
+  const fresh = new Map(takes.filter(isReady).map((take) => [take.id, take]));
+  const { queue, index } = usePlayerStore.getState();
   const updated = queue.map((track) => {
     const take = fresh.get(track.id);
-    if (!take) return track;
-    if (soundsTheSame(track, take)) return take;
-    if (isTake(track)) recut.push(track);
-    return track;
+    return take && canReplace(track, take) ? take : track;
   });
-  if (JSON.stringify(updated) !== JSON.stringify(queue)) usePlayerStore.setState({ queue: updated });
-  for (const { id } of recut) dropFromQueue(id);
+  if (JSON.stringify(updated) === JSON.stringify(queue)) return;
+  const isRecut = (track: Track | undefined) =>
+    track && isTake(track) && (fresh.get(track.id) ?? track).audioVersion !== track.audioVersion;
+  if (!queue.some(isRecut)) return usePlayerStore.setState({ queue: updated });
+
+  if (isRecut(queue[index])) usePlayerStore.setState({ loop: undefined });
+  const atSec = currentSpot().atSec + startOf(queue[index]) - startOf(updated[index]);
+  requeue({ index, atSec: atSec < (updated[index]?.durationSec ?? 0) ? Math.max(0, atSec) : 0 }, updated);
 }
