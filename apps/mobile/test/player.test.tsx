@@ -45,7 +45,7 @@ test('the player scrubs by screen reader, and hands over an MP3 in the platformâ
     Platform.OS === 'ios'
       ? shareAsync.mock.lastCall?.[0]
       : [...disk.keys()].find((uri) => uri.startsWith('content:'));
-  await waitFor(() => expect(handedOver()).toMatch(/\/2027-01-05 Harbor Lights - Take 2\.mp3$/));
+  await waitFor(() => expect(decodeURI(handedOver())).toMatch(/\/2027-01-05 Harbor Lights - Take 2\.mp3$/));
   expect(network.download).toHaveBeenCalledWith(
     `https://roomtone.example/takes/${take.id}/mp3`,
     expect.objectContaining({ headers: { Authorization: 'Bearer token' } }),

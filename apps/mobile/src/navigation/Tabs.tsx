@@ -6,7 +6,15 @@ import { Dock } from '@/components/layout/Dock';
 import { TabBar, type TabItem } from '@/components/layout/TabBar';
 import { useCurrentWorkspaces } from '@/hooks/useWorkspaces';
 import type { TabName } from './screenTable';
-import { canShow, innerScreens, Stack, STACK_OPTIONS, stackScreen, tabScreens } from './stack';
+import {
+  canShow,
+  innerScreens,
+  Stack,
+  STACK_OPTIONS,
+  stackScreen,
+  tabScreens,
+  type NamedScreen,
+} from './stack';
 
 const BottomTabs = createBottomTabNavigator();
 
@@ -19,15 +27,18 @@ const ICONS: Record<TabName, TabItem['icons']> = {
 };
 
 /** Each tab is a stack that can open any inner screen, so Back always returns to where the person came from. */
-const tabs = tabScreens.map((first) => ({
-  ...first,
-  routeName: `${first.tab}Tab`,
-  TabStack: function TabStack() {
+const stackFrom = (first: NamedScreen) =>
+  function TabStack() {
     const inner = innerScreens.filter(canShow(useCurrentWorkspaces()));
     return (
       <Stack.Navigator screenOptions={STACK_OPTIONS}>{[first, ...inner].map(stackScreen)}</Stack.Navigator>
     );
-  },
+  };
+
+const tabs = tabScreens.map((first) => ({
+  ...first,
+  routeName: `${first.tab}Tab`,
+  TabStack: stackFrom(first),
 }));
 
 function tabItems({ state, navigation }: BottomTabBarProps): TabItem[] {

@@ -22,7 +22,7 @@ function TabButton({ name, icons, chosen, onPress, useBadge = useNoBadge }: TabI
       aria-selected={chosen}
       aria-label={labelWithBadge(name, waiting)}
       onPress={onPress}
-      className="flex-1 items-center justify-center gap-0.5"
+      className="min-w-11 shrink grow items-center justify-center gap-0.5"
     >
       <View>
         <Icon name={icons[chosen ? 1 : 0]} color={color} />
