@@ -52,7 +52,8 @@ export function wallClock(moment: Moment, timeZone: string): { day: Day; time: T
   const part = (type: Intl.DateTimeFormatPartTypes) => parts.find((each) => each.type === type)?.value ?? '';
   return {
     day: `${part('year')}-${part('month')}-${part('day')}`,
-    time: `${part('hour')}:${part('minute')}`,
+    // Hermes on Android calls the hour after midnight 24.
+    time: `${part('hour').replace('24', '00')}:${part('minute')}`,
   };
 }
 
