@@ -74,17 +74,19 @@ test('Play all skips a deleted take and a damaged one, and says so', async ({ wo
   await expect.poll(sound.heard).toEqual([takes[2].streamUrl]);
 });
 
-test('a kept session shows its size, plays with its notes after a relaunch with no signal, and can be removed', async ({
+test('a kept session shows its size, plays with later notes after a relaunch with no signal, and can be removed', async ({
   world,
   open,
 }) => {
   const { vera, band, takes } = await bandWithSession(world, { 'Harbor Lights': 1, 'Slow Tide': 120 });
-  await vera.post(`/takes/${takes[1].id}/notes`, { atSec: 70, text: 'We rush the chorus' });
   const page = await open('/', { as: vera, in: band });
   const sound = await listenTo(page);
   await button(page, `More for ${SESSION.title}`).click();
   await button(page, /^Keep offline/).click();
   await expect(text(page, 'Kept offline · 2 takes · 4.6 MB')).toBeVisible();
+  await vera.post(`/takes/${takes[1].id}/notes`, { atSec: 70, text: 'We rush the chorus' });
+  await page.reload();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('We rush the chorus'));
 
   await cutSignal(page);
   await page.reload();

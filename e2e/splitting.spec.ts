@@ -1,6 +1,7 @@
 import { addTake } from '../apps/server/test/support/audio';
 import { recordingOf } from '../dev/demo/recordings';
 import { pause, play } from '../dev/demo/synth';
+import { bandWithSession, listenTo, scrubTo } from './support/listening';
 import { button, expect, field, test, text } from './support/test';
 
 test('a long recording opens split into its songs, and is saved with a new song, a dragged edge and its note', async ({
@@ -44,4 +45,19 @@ test('a long recording opens split into its songs, and is saved with a new song,
   expect(await vera.get(`/takes/${second.id}/notes`)).toMatchObject([
     { atSec: expect.closeTo(80 - second.startSec) },
   ]);
+});
+
+test('a take that is trimmed while it plays carries on from the same moment', async ({ open, world }) => {
+  const { vera, band } = await bandWithSession(world, { 'Harbor Lights': 200 });
+  const page = await open('/', { as: vera, in: band });
+  const sound = await listenTo(page);
+  await button(page, 'Play all').click();
+  await scrubTo(page, 0.5);
+  await button(page, 'More for Harbor Lights · Take 1').click();
+  await button(page, 'Trim').click();
+  await button(page, /^Increase start/i).click();
+  await button(page, 'Save 1 take').click();
+
+  await expect.poll(async () => (await sound.now()).src).toContain('/1000-');
+  await sound.between(98, 160);
 });
