@@ -2,6 +2,26 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
+/** This list replaces Playwright's own, so it repeats those that keep the browser quiet. */
+const UNWANTED_FEATURES = [
+  'DialMediaRouteProvider',
+  'GlobalMediaControls',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+  // Each would start a renderer for every phone, for parts of a window that nobody sees.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 /** How Playwright starts the Chromium that is installed, with a made-up microphone. */
 export function chromiumOptions(extraArgs: string[] = []) {
   const executablePath =
@@ -20,6 +40,7 @@ export function chromiumOptions(extraArgs: string[] = []) {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
+      `--disable-features=${UNWANTED_FEATURES.join()}`,
       ...extraArgs,
     ],
   };
