@@ -2,16 +2,20 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
-/** This list replaces Playwright's own, so it repeats those that keep the browser quiet. */
+/** This list replaces Playwright's own, so it repeats those that keep the browser steady and off the network. */
 const UNWANTED_FEATURES = [
-  'DialMediaRouteProvider',
-  'GlobalMediaControls',
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
   'HttpsUpgrades',
   'LensOverlay',
   'MediaRouter',
+  'NetworkTimeServiceQuerying',
   'OptimizationHints',
   'PaintHolding',
-  'Translate',
+  'PreconnectToSearch',
   // Each would start a renderer for every phone, for parts of a window that nobody sees.
   'InitialWebUI',
   'PreloadTopChromeWebUI',
