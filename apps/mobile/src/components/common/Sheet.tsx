@@ -31,6 +31,7 @@ export function Sheet(sheet: SheetProps) {
         <ThemeScope
           scheme={scheme}
           aria-hidden={!open}
+          accessibilityViewIsModal={open}
           className={`absolute inset-0 overflow-hidden ${open ? '' : 'pointer-events-none'}`}
         >
           <SheetPanel key={showing.opening} {...sheet} />

@@ -72,6 +72,8 @@ export function SheetPanel({ open, onClose, title, caption, children }: SheetPro
           accessibilityLabel={null}
           animatedIndex={position}
           animationConfigs={SLIDE}
+          // Leaves no hidden padding below the sheet for a browser to scroll a focused field into.
+          overDragResistanceFactor={0}
           enablePanDownToClose={!unsaved}
           onClose={() => open && onClose()}
           bottomInset={keyboard}
