@@ -4,7 +4,7 @@ import { chromiumOptions } from './dev/tools/chromium';
 export default defineConfig({
   globalSetup: './e2e/support/start-stack.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

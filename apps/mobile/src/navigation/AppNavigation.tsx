@@ -1,6 +1,7 @@
 import { PortalHost } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { ErrorNote, Loaded, type Loadable } from '@/components/common';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
@@ -80,8 +81,11 @@ export function AppNavigation() {
         onStateChange={onNavigate}
       >
         <CrashBoundary>
-          <RootStack workspaces={workspaces} />
-          <PortalHost name="root" />
+          {/* A sheet hides its siblings from VoiceOver: the screens, but not the toasts. */}
+          <View className="flex-1" collapsable={false}>
+            <RootStack workspaces={workspaces} />
+            <PortalHost name="root" />
+          </View>
         </CrashBoundary>
         <RecorderHost />
         <ConfirmSheet />

@@ -26,7 +26,8 @@ export const band = {
 };
 export const venue = { ...band, id: id(3), kind: 'venue', name: 'The Lantern Room', role: 'owner' };
 
-configure({ asyncUtilTimeout: 20_000 });
+// With a cold cache, the first render also compiles much of React Native.
+configure({ asyncUtilTimeout: 60_000 });
 // The query cache's long timers would keep Jest from ending.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
