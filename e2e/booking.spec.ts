@@ -13,12 +13,18 @@ test('acceptance 9: with 14 lead days, a date 5 days out is rejected in the form
 }) => {
   // The phone is 25 hours behind the venue, so the two never agree on what day it is.
   const timeZone = 'Pacific/Kiritimati';
-  const { vera, band, venue } = await venueAndBand(world, { name: 'Café Atoll', timeZone, minLeadDays: 14 });
+  // All tests share one directory.
+  const number = crypto.randomUUID().slice(0, 8);
+  const { vera, band, venue } = await venueAndBand(world, {
+    name: `Café Atoll ${number}`,
+    timeZone,
+    minLeadDays: 14,
+  });
   const daysOut = (days) => addDays(dayIn(new Date(), timeZone), days);
   const page = await open('/gigs', { as: vera, in: band, timezoneId: 'Pacific/Pago_Pago' });
   await button(page, 'Find a venue').click();
-  await field(page, 'Search by name or city').fill('cafe atoll');
-  await text(page, 'Café Atoll').click();
+  await field(page, 'Search by name or city').fill(`cafe atoll ${number}`);
+  await text(page, `Café Atoll ${number}`).click();
   await button(page, 'Request date').click();
 
   for (const day of [daysOut(5), daysOut(13)]) {
