@@ -1,6 +1,7 @@
 import { homedir, networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { createDatabase, DEV_DATABASE_URL, query } from '../apps/server/test/support/databases';
+import { eventually } from '../apps/server/test/support/eventually';
 import { World } from '../apps/server/test/support/world';
 import { seedDemo } from './demo';
 import { expo } from './tools/expo';
@@ -51,6 +52,8 @@ async function start() {
     await seedDemo(world).catch((error: unknown) => console.error('The demo is incomplete:', error));
   }
 
+  const metroAnswers = () => fetch(`${previewUrl}/status`).catch(() => undefined);
+  await eventually('Metro to start', metroAnswers, { timeoutMs: 300_000, everyMs: 200 });
   console.log(`\nRoomtone is running. Ctrl-C stops it.`);
   if (!forPhone) console.log(`  App                    ${previewUrl}`);
   console.log(
