@@ -127,12 +127,13 @@ test('tidying: star, rename, download, move, filter, and delete with Undo', asyn
   await choose('Slow Tide · New bridge', 'Move to another date');
   await sheet(page).locator('input[type=date]').fill('2024-03-12');
   await button(page, 'Move take').click();
-  await expect(text(page, 'Tue, Mar 12, 2024')).toBeVisible();
+  const newSession = page.getByRole('heading', { name: 'Tue, Mar 12, 2024' });
+  await expect(newSession).toBeVisible();
 
   await choose('Slow Tide · New bridge', 'Delete');
-  await expect(text(page, 'Tue, Mar 12, 2024')).toBeHidden();
+  await expect(newSession).toBeHidden();
   await button(page, 'Undo').click();
-  await expect(text(page, 'Tue, Mar 12, 2024')).toBeVisible();
+  await expect(newSession).toBeVisible();
 
   await page.goto(`/songs/song/${takes[1].songId}`);
   await tab(page, 'Recordings').click();
